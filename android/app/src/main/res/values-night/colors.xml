@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0E0E0E</color>
+    <color name="primary">#FFFFFF</color>
+</resources>
