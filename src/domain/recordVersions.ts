@@ -1,0 +1,26 @@
+import {
+  isTombstone,
+  type RecordCollection,
+  type RecordVersion,
+} from '../models/privateRecord';
+
+/** `updatedAt` must increase even if the device clock moves backwards. */
+export function calculateUpdatedAt(
+  now: number,
+  previous: RecordVersion | undefined,
+): number {
+  return previous ? Math.max(now, previous.updatedAt + 1) : now;
+}
+
+/** The conflict rule. firestore.rules applies the same rule to uploads. */
+export function shouldAcceptRemoteVersion(
+  collection: RecordCollection,
+  local: RecordVersion,
+  remote: RecordVersion,
+): boolean {
+  // Deleting a box deletes its ledger, so no edit may restore the box.
+  if (collection === 'boxes' && (isTombstone(local) || isTombstone(remote))) {
+    return isTombstone(remote);
+  }
+  return remote.updatedAt >= local.updatedAt;
+}

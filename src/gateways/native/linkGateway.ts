@@ -1,0 +1,7 @@
+import {Linking} from 'react-native';
+import type {LinkGateway} from '../LinkGateway';
+
+export const linkGateway: LinkGateway = {
+  openUrl: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,64 @@
+import {FirebaseError} from 'firebase/app';
+import * as z from 'zod';
+import {AppError} from '../models/appError';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+const APP_ERROR_CODES: Record<string, string> = {
+  'auth/invalid-credential': 'incorrectCredentials',
+  'auth/invalid-email': 'incorrectCredentials',
+  'auth/user-not-found': 'incorrectCredentials',
+  'auth/wrong-password': 'incorrectCredentials',
+  'auth/user-disabled': 'accountSuspended',
+  'auth/too-many-requests': 'tooManyAttempts',
+  'auth/network-request-failed': 'connectionNeeded',
+  'functions/deadline-exceeded': 'connectionNeeded',
+  'functions/unavailable': 'connectionNeeded',
+  unavailable: 'connectionNeeded',
+  'permission-denied': 'permissionDenied',
+};
+
+const callableRefusalSchema = z.object({details: z.object({code: z.string()})});
+
+function findAppErrorCode(error: FirebaseError): string | undefined {
+  // The SDK reports a callable that received no HTTP response as status 0.
+  if (error.code === 'functions/internal' && error.message.endsWith('[0]')) {
+    return 'connectionNeeded';
+  }
+  return (
+    callableRefusalSchema.safeParse(error).data?.details.code ??
+    APP_ERROR_CODES[error.code]
+  );
+}
+
+function convertFirebaseError(error: FirebaseError): Error {
+  const code = findAppErrorCode(error);
+  return code ? new AppError(code, error.message) : error;
+}
+
+/** Awaits a Firebase `request` with a timeout, and rethrows expected failures as AppError. */
+export async function waitForResponse<T>(
+  request: Promise<T>,
+  timeoutMs: number = REQUEST_TIMEOUT_MS,
+): Promise<T> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(
+      () =>
+        reject(
+          new AppError(
+            'connectionNeeded',
+            `No response within ${timeoutMs} ms`,
+          ),
+        ),
+      timeoutMs,
+    );
+  });
+  try {
+    return await Promise.race([request, timeout]);
+  } catch (error) {
+    throw error instanceof FirebaseError ? convertFirebaseError(error) : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

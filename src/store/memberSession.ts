@@ -1,0 +1,107 @@
+import {onlineManager, QueryClient} from '@tanstack/react-query';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {AppError, hasErrorCode} from '../models/appError';
+import type {Member} from '../models/member';
+import {callFunction} from '../services/callableService';
+import {prepareInstallation} from '../services/installationService';
+import type {MemberClient} from '../services/memberClient';
+import {openMemberStorage} from '../services/storage/databases';
+import {createFirestoreRecordServer} from '../services/sync/firestoreRecordServer';
+import {RecordRepository} from '../services/sync/RecordRepository';
+import type {AppDependencies} from './appDependencies';
+import {createRecordStore, type RecordState} from './recordStore';
+import {createSyncStore, type SyncStatus} from './syncStore';
+
+const CONTENT_STALE_TIME_MS = 60_000;
+const ACCESS_ERROR_CODES = [
+  'accountSuspended',
+  'accountDeleted',
+  'sessionExpired',
+] as const;
+
+export type SignOutReason =
+  'requested' | 'ageDeclined' | (typeof ACCESS_ERROR_CODES)[number];
+
+/** The state that exists from one member's sign-in to their sign-out. */
+export interface MemberSession extends MemberClient {
+  memberStore: StoreApi<Member>;
+  recordStore: StoreApi<RecordState>;
+  syncStore: StoreApi<SyncStatus>;
+  queryClient: QueryClient;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: CONTENT_STALE_TIME_MS,
+        gcTime: Infinity,
+        retry: false,
+      },
+      // The default network mode would queue an offline mutation and replay it later.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+}
+
+export async function openMemberSession(
+  {firebase, gateways}: AppDependencies,
+  member: Member,
+  signOut: (reason: SignOutReason) => Promise<void>,
+): Promise<MemberSession> {
+  const installationId = await prepareInstallation(gateways.secureStorage);
+  const storage = await openMemberStorage(member.id);
+  const records = await RecordRepository.open(storage);
+  return {
+    memberId: member.id,
+    installationId,
+    firestore: firebase.firestore,
+    storage,
+    records,
+    memberStore: createStore(() => member),
+    recordStore: createRecordStore(records),
+    syncStore: createSyncStore(
+      records,
+      createFirestoreRecordServer(firebase.firestore, member.id),
+      await records.readLastSyncedAt(),
+    ),
+    queryClient: createQueryClient(),
+    async callFunction(contract, input, timeoutMs) {
+      if (!onlineManager.isOnline()) {
+        throw new AppError(
+          'connectionNeeded',
+          `${contract.name} was called while offline`,
+        );
+      }
+      try {
+        return await callFunction(firebase, contract, input, timeoutMs);
+      } catch (error) {
+        const reason = ACCESS_ERROR_CODES.find(code =>
+          hasErrorCode(error, code),
+        );
+        if (reason) {
+          await signOut(reason);
+        }
+        throw error;
+      }
+    },
+  };
+}
+
+/** Stops all activity of `session` and leaves its stored data unchanged. */
+export function stopMemberSession(session: MemberSession): void {
+  session.syncStore.getState().stopSync();
+  session.storage.close();
+  session.queryClient.clear();
+}
+
+/** Unsynced records, drafts and settings stay, unless the account was deleted. */
+export async function removeSessionData(
+  session: MemberSession,
+  reason: SignOutReason,
+): Promise<void> {
+  await session.records.removeSyncedRecords();
+  await session.storage.removeByPrefix(
+    reason === 'accountDeleted' ? '' : 'cache/',
+  );
+}
