@@ -1,0 +1,83 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {useMember} from '../hooks/session/useSession';
+import {formatDate} from '../i18n/formatting';
+import {AppText} from './AppText';
+import {BandLogo} from './drawings/BandLogo';
+import {GuillochePattern} from './drawings/GuillochePattern';
+import {HeroCard} from './HeroCard';
+
+/** `centerOffset` is the distance from the card's right edge to the medallion's centre. */
+function Medallion({
+  size,
+  centerOffset,
+}: {
+  size: number;
+  centerOffset: number;
+}): ReactNode {
+  return (
+    <View
+      className="absolute inset-y-0 justify-center"
+      style={{right: centerOffset - size / 2}}>
+      <GuillochePattern size={size}>
+        <BandLogo width={size * 0.32} />
+      </GuillochePattern>
+    </View>
+  );
+}
+
+function useSeatName(): string {
+  const {t} = useTranslation();
+  const {seatNumber} = useMember();
+  return seatNumber ? t('seat.number', {seatNumber}) : t('seat.unassigned');
+}
+
+export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const member = useMember();
+  const seatName = useSeatName();
+  const medallionSize = Math.min(useWindowDimensions().width - 50, 350);
+  return (
+    <HeroCard
+      onPress={onPress}
+      decoration={
+        <Medallion size={medallionSize} centerOffset={medallionSize * 0.2} />
+      }
+      className="min-h-52 justify-between gap-4 px-5">
+      <AppText variant="heading">{t('appName')}</AppText>
+      <View className="w-3/5">
+        <AppText variant="overline">{t('seat.label')}</AppText>
+        <AppText variant={member.seatNumber ? 'numeral' : 'title'}>
+          {seatName}
+        </AppText>
+      </View>
+      <View>
+        <AppText variant="bodyStrong">{member.displayName}</AppText>
+        <AppText variant="caption">
+          {t('seat.memberSince', {
+            date: formatDate(member.memberSince, 'monthYear'),
+          })}
+        </AppText>
+      </View>
+    </HeroCard>
+  );
+}
+
+export function CompactSeatCard({onPress}: {onPress: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const member = useMember();
+  const seatName = useSeatName();
+  return (
+    <HeroCard
+      onPress={onPress}
+      decoration={<Medallion size={230} centerOffset={58} />}
+      className="pr-28">
+      <AppText variant="overline">{t('seat.yourSeat')}</AppText>
+      <AppText variant="title">{seatName}</AppText>
+      <AppText variant="caption">
+        {t('seat.memberSince', {date: formatDate(member.memberSince, 'year')})}
+      </AppText>
+    </HeroCard>
+  );
+}

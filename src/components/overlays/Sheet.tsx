@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Keyboard, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {PAGE_MARGIN} from '../../constants/theme';
+import {useTheme} from '../../hooks/app/useTheme';
+import {AppText} from '../AppText';
+import {ThemeScope} from '../ThemeScope';
+
+const SHEET_RADIUS = 32;
+const MAX_HEIGHT_RATIO = 0.85;
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('actions.close')}
+    />
+  );
+}
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Called on a swipe down, a press on the backdrop and Android back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet for choices and confirmations. Text fields belong on a FormScreen. */
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const {scheme, colors} = useTheme();
+  const {height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss(): void {
+    // dismiss() on a modal that dismissed itself would block its next present().
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={{
+        backgroundColor: colors.surface,
+        borderRadius: 0,
+        borderTopLeftRadius: SHEET_RADIUS,
+        borderTopRightRadius: SHEET_RADIUS,
+      }}
+      handleIndicatorStyle={{backgroundColor: colors.border, width: 40}}>
+      <BottomSheetScrollView>
+        <ThemeScope
+          scheme={scheme}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="gap-3 px-5 pt-2"
+          style={{paddingBottom: insets.bottom + PAGE_MARGIN}}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {children}
+        </ThemeScope>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

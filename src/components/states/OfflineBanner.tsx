@@ -1,0 +1,26 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+
+/** `content` is `cached` for club content and `records` for the member's own records. */
+export function OfflineBanner({
+  content = 'cached',
+}: {
+  content?: 'cached' | 'records';
+}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View
+      accessible
+      aria-live="polite"
+      className="flex-row items-center gap-3 rounded-field bg-surface px-4 py-3">
+      <Icon name="offline" size={18} />
+      <AppText variant="label">{t('offline.title')}</AppText>
+      <AppText variant="caption" className="flex-1">
+        {t(`offline.${content}`)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Icon} from '../components/Icon';
+import type {IconName} from '../components/icons';
+import {DiaryScreen} from '../screens/diary/DiaryScreen';
+import {TodayScreen} from '../screens/home/TodayScreen';
+import {FloatingTabBar} from './FloatingTabBar';
+import type {TabRoutes} from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function buildTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({focused, size}) => (
+      <Icon
+        name={icon}
+        size={size}
+        isFilled={focused}
+        color={focused ? 'onPrimary' : 'textSecondary'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const {t} = useTranslation('navigation', {keyPrefix: 'tabs'});
+  return (
+    <Tabs.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <FloatingTabBar {...props} />}>
+      <Tabs.Screen
+        name="Home"
+        component={TodayScreen}
+        options={buildTabOptions(t('Home'), 'home')}
+      />
+      <Tabs.Screen
+        name="Diary"
+        component={DiaryScreen}
+        options={buildTabOptions(t('Diary'), 'diary')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import {DrawerActions, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {TabScreen} from '../../components/layout/TabScreen';
+import {CompactSeatCard} from '../../components/SeatCard';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {getDayPeriod} from '../../domain/dayPeriod';
+import {getFirstName} from '../../domain/memberName';
+import {useCurrentMinute} from '../../hooks/app/useClock';
+import {useRecordsLoadState} from '../../hooks/records/useSync';
+import {useMember} from '../../hooks/session/useSession';
+import {LastTastingCard} from './components/LastTastingCard';
+
+export function TodayScreen(): ReactNode {
+  const {t} = useTranslation('home');
+  const navigation = useNavigation();
+  const member = useMember();
+  const loadState = useRecordsLoadState();
+  const dayPeriod = getDayPeriod(new Date(useCurrentMinute()).getHours());
+
+  return (
+    <TabScreen>
+      <ScrollContent onRefresh={loadState.refresh}>
+        <AppText variant="title" role="heading">
+          {t(`greeting.${dayPeriod}`, {name: getFirstName(member.displayName)})}
+        </AppText>
+        {loadState.isOffline && <OfflineBanner content="records" />}
+        <LastTastingCard />
+        <CompactSeatCard
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+        <Button
+          variant="outlined"
+          icon="flash"
+          label={t('quickEntry')}
+          onPress={() => navigation.navigate('QuickEntry')}
+        />
+      </ScrollContent>
+    </TabScreen>
+  );
+}
