@@ -1,0 +1,53 @@
+import './preview/preview.css';
+import {browserLocalPersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
+import {App} from '../App';
+import appManifest from '../app.json';
+import {createFirebaseClient} from '../src/services/firebaseClient';
+import {connectEmulators} from './backend/connectEmulators';
+import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
+import {createFakeGateways} from './fakes/fakeGateways';
+
+const MAX_PHONE_WIDTH = 500;
+
+function startApp(): void {
+  const firebase = createFirebaseClient(
+    EMULATOR_APP_CONFIG.firebaseOptions,
+    browserLocalPersistence,
+  );
+  connectEmulators(firebase);
+
+  const fakeGateways = createFakeGateways(localStorage);
+  // End-to-end tests and the browser console control the fakes through this global.
+  Object.assign(window, {fakeGateways});
+  window.addEventListener('online', () => fakeGateways.network.setOnline(true));
+  window.addEventListener('offline', () =>
+    fakeGateways.network.setOnline(false),
+  );
+
+  AppRegistry.registerComponent(appManifest.name, () => () => (
+    <App
+      config={EMULATOR_APP_CONFIG}
+      firebase={firebase}
+      gateways={fakeGateways}
+    />
+  ));
+  AppRegistry.runApplication(appManifest.name, {
+    rootTag: document.getElementById('root'),
+  });
+}
+
+/** A frame gives the app the window size of a phone in a desktop browser. */
+function showPhoneFrame(): void {
+  const frame = Object.assign(document.createElement('iframe'), {
+    src: location.href,
+    title: appManifest.displayName,
+  });
+  document.body.replaceChildren(frame);
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) {
+  showPhoneFrame();
+} else {
+  startApp();
+}

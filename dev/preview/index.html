@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Anilla</title>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
