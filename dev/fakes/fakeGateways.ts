@@ -9,9 +9,48 @@ import {
   type FakeNetworkGateway,
 } from './fakeNetworkGateway';
 import {createFakeSecureStorageGateway} from './fakeSecureStorageGateway';
+import {
+  createFakeBackgroundFetchGateway,
+  type FakeBackgroundFetchGateway,
+} from './fakeBackgroundFetchGateway';
+import {
+  createFakeBiometricsGateway,
+  type FakeBiometricsGateway,
+} from './fakeBiometricsGateway';
+import {
+  createFakeBrightnessGateway,
+  type FakeBrightnessGateway,
+} from './fakeBrightnessGateway';
+import {
+  createFakeCalendarGateway,
+  type FakeCalendarGateway,
+} from './fakeCalendarGateway';
+import {
+  createFakeNotificationGateway,
+  type FakeNotificationGateway,
+} from './fakeNotificationGateway';
+import {
+  createFakeScannerGateway,
+  type FakeScannerGateway,
+} from './fakeScannerGateway';
+import {
+  createFakeShareGateway,
+  type FakeShareGateway,
+} from './fakeShareGateway';
+import {createFakePushGateway, type FakePushGateway} from './fakePushGateway';
 import type {DeviceStorage} from './fakeState';
+import {FakeDateTimePicker} from './FakeDateTimePicker';
+import {PreviewMapView} from './PreviewMapView';
 
 export interface FakeGateways extends Gateways {
+  backgroundFetch: FakeBackgroundFetchGateway;
+  biometrics: FakeBiometricsGateway;
+  brightness: FakeBrightnessGateway;
+  calendar: FakeCalendarGateway;
+  notifications: FakeNotificationGateway;
+  scanner: FakeScannerGateway;
+  share: FakeShareGateway;
+  push: FakePushGateway;
   haptics: FakeHapticsGateway;
   links: FakeLinkGateway;
   network: FakeNetworkGateway;
@@ -19,9 +58,19 @@ export interface FakeGateways extends Gateways {
 
 export function createFakeGateways(deviceStorage: DeviceStorage): FakeGateways {
   return {
+    backgroundFetch: createFakeBackgroundFetchGateway(deviceStorage),
+    biometrics: createFakeBiometricsGateway(deviceStorage),
+    brightness: createFakeBrightnessGateway(deviceStorage),
+    calendar: createFakeCalendarGateway(deviceStorage),
+    notifications: createFakeNotificationGateway(deviceStorage),
+    scanner: createFakeScannerGateway(deviceStorage),
+    share: createFakeShareGateway(deviceStorage),
+    push: createFakePushGateway(deviceStorage),
     haptics: createFakeHapticsGateway(),
     links: createFakeLinkGateway(),
     network: createFakeNetworkGateway(deviceStorage),
     secureStorage: createFakeSecureStorageGateway(deviceStorage),
+    DateTimePicker: FakeDateTimePicker,
+    MapView: PreviewMapView,
   };
 }

@@ -87,7 +87,10 @@ module.exports = {
   devServer: {
     host: '127.0.0.1',
     hot: false,
-    static: false,
+    static: {
+      directory: path.join(projectRoot, 'src/assets/bundled'),
+      watch: false,
+    },
     compress: false,
     client: {logging: 'none', overlay: {warnings: false}},
   },

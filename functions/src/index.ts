@@ -1,1 +1,5 @@
-export {verifyMembership} from './account/verifyMembership';
+export * from './account/functions';
+export * from './desk/functions';
+export * from './gatherings/functions';
+export * from './notifications/functions';
+export * from './pairings/functions';

@@ -1,17 +1,22 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
-import {QuickEntryScreen} from '../screens/diary/QuickEntryScreen';
 import {MenuNavigator} from './MenuNavigator';
-import type {StackRoutes} from './routes';
-
-const Stack = createNativeStackNavigator<StackRoutes>();
+import {Stack} from './routes';
+import {accountScreens} from './stacks/accountScreens';
+import {clubScreens} from './stacks/clubScreens';
+import {diaryScreens} from './stacks/diaryScreens';
+import {gatheringScreens} from './stacks/gatheringScreens';
+import {humidorScreens} from './stacks/humidorScreens';
 
 // No screen uses a native modal presentation: on iOS it would cover sheets, toasts and the lock.
 export function MemberNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Main" component={MenuNavigator} />
-      <Stack.Screen name="QuickEntry" component={QuickEntryScreen} />
+      {diaryScreens}
+      {humidorScreens}
+      {gatheringScreens}
+      {clubScreens}
+      {accountScreens}
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,9 @@ import {Icon} from '../components/Icon';
 import type {IconName} from '../components/icons';
 import {DiaryScreen} from '../screens/diary/DiaryScreen';
 import {TodayScreen} from '../screens/home/TodayScreen';
+import {HumidorScreen} from '../screens/humidor/HumidorScreen';
+import {GatheringListScreen} from '../screens/gatherings/GatheringListScreen';
+import {RegisterScreen} from '../screens/register/RegisterScreen';
 import {FloatingTabBar} from './FloatingTabBar';
 import type {TabRoutes} from './routes';
 
@@ -45,6 +48,21 @@ export function TabNavigator(): ReactNode {
         name="Diary"
         component={DiaryScreen}
         options={buildTabOptions(t('Diary'), 'diary')}
+      />
+      <Tabs.Screen
+        name="Humidor"
+        component={HumidorScreen}
+        options={buildTabOptions(t('Humidor'), 'box')}
+      />
+      <Tabs.Screen
+        name="Gatherings"
+        component={GatheringListScreen}
+        options={buildTabOptions(t('Gatherings'), 'calendar')}
+      />
+      <Tabs.Screen
+        name="Register"
+        component={RegisterScreen}
+        options={buildTabOptions(t('Register'), 'bookmark')}
       />
     </Tabs.Navigator>
   );

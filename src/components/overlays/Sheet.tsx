@@ -87,6 +87,7 @@ export function Sheet({
       ref={modalRef}
       accessible={false}
       onDismiss={handleDismiss}
+      enableContentPanningGesture={false}
       stackBehavior="push"
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       backdropComponent={SheetBackdrop}

@@ -11,5 +11,5 @@ export function createNativeDependencies(config: AppConfig): AppDependencies {
     config.firebaseOptions,
     getReactNativePersistence(secureStorageGateway),
   );
-  return {config, firebase, gateways: createNativeGateways()};
+  return {config, firebase, gateways: createNativeGateways(firebase)};
 }

@@ -1,7 +1,8 @@
-import {DrawerActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
+import {AvatarButton} from '../../components/AvatarButton';
 import {Button} from '../../components/Button';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabScreen} from '../../components/layout/TabScreen';
@@ -13,6 +14,8 @@ import {useCurrentMinute} from '../../hooks/app/useClock';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
 import {useMember} from '../../hooks/session/useSession';
 import {LastTastingCard} from './components/LastTastingCard';
+import {NextGatheringCard} from './components/NextGatheringCard';
+import {ReadyBoxesCard} from './components/ReadyBoxesCard';
 
 export function TodayScreen(): ReactNode {
   const {t} = useTranslation('home');
@@ -22,16 +25,16 @@ export function TodayScreen(): ReactNode {
   const dayPeriod = getDayPeriod(new Date(useCurrentMinute()).getHours());
 
   return (
-    <TabScreen>
+    <TabScreen actions={<AvatarButton />}>
       <ScrollContent onRefresh={loadState.refresh}>
         <AppText variant="title" role="heading">
           {t(`greeting.${dayPeriod}`, {name: getFirstName(member.displayName)})}
         </AppText>
         {loadState.isOffline && <OfflineBanner content="records" />}
+        <NextGatheringCard />
+        <ReadyBoxesCard />
         <LastTastingCard />
-        <CompactSeatCard
-          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-        />
+        <CompactSeatCard onPress={() => navigation.navigate('Seat')} />
         <Button
           variant="outlined"
           icon="flash"

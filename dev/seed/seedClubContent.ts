@@ -1,0 +1,3 @@
+export async function seedClubContent(now: Date): Promise<void> {
+  void now;
+}

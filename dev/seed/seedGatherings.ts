@@ -1,0 +1,3 @@
+export async function seedGatherings(now: Date): Promise<void> {
+  void now;
+}

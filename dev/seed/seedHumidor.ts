@@ -1,0 +1,3 @@
+export async function seedHumidor(now: Date): Promise<void> {
+  void now;
+}

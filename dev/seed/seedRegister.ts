@@ -1,0 +1,3 @@
+export async function seedRegister(now: Date): Promise<void> {
+  void now;
+}

@@ -1,0 +1,1 @@
+export {verifyMembership} from './verifyMembership';

@@ -1,0 +1,3 @@
+import type {BackgroundFetchGateway} from '../BackgroundFetchGateway';
+
+export const backgroundFetchGateway: BackgroundFetchGateway = {};

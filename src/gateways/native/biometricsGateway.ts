@@ -1,0 +1,3 @@
+import type {BiometricsGateway} from '../BiometricsGateway';
+
+export const biometricsGateway: BiometricsGateway = {};

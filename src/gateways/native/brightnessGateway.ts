@@ -1,0 +1,3 @@
+import type {BrightnessGateway} from '../BrightnessGateway';
+
+export const brightnessGateway: BrightnessGateway = {};

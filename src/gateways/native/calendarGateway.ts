@@ -1,0 +1,3 @@
+import type {CalendarGateway} from '../CalendarGateway';
+
+export const calendarGateway: CalendarGateway = {};

@@ -1,0 +1,3 @@
+import type {NotificationGateway} from '../NotificationGateway';
+
+export const notificationGateway: NotificationGateway = {};

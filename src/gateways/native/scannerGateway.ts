@@ -1,0 +1,3 @@
+import type {ScannerGateway} from '../ScannerGateway';
+
+export const scannerGateway: ScannerGateway = {};

@@ -1,0 +1,3 @@
+import type {ShareGateway} from '../ShareGateway';
+
+export const shareGateway: ShareGateway = {};
