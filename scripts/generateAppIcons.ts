@@ -76,6 +76,10 @@ for (const [density, scale] of Object.entries(ANDROID_DENSITY_SCALES)) {
     logoRatio: 0.82,
     background: 'circle',
   });
+  writeIcon(
+    `${ANDROID_RESOURCE_DIRECTORY}/drawable-${density}/ic_notification.png`,
+    {sizePx: 24 * scale, logoRatio: 1.7, background: 'none'},
+  );
   // An adaptive icon's safe zone is the central 66 dp of 108.
   writeIcon(`${outputDirectory}/ic_launcher_foreground.png`, {
     sizePx: 108 * scale,
