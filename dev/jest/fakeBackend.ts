@@ -1,4 +1,5 @@
 import {clearAllMockStorages} from '@react-native-async-storage/async-storage/jest';
+import {applyPreferenceChanges} from '../../src/domain/memberPreferences';
 import {AppError} from '../../src/models/appError';
 import {
   signInMember,
@@ -10,7 +11,10 @@ import {
   fetchDocuments,
   watchDocuments,
 } from '../../src/services/documentService';
-import {watchMember} from '../../src/services/memberService';
+import {
+  updateMemberPreferences,
+  watchMember,
+} from '../../src/services/memberService';
 import {parseDocuments} from '../../src/services/parseDocuments';
 import {createFirestoreRecordServer} from '../../src/services/sync/firestoreRecordServer';
 import {createMemoryRecordServer} from '../testing/memoryRecordServer';
@@ -23,6 +27,13 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   const recordServer = createMemoryRecordServer();
   const documentsByCollection = {...documents};
   const documentListeners = new Set<() => void>();
+  let preferences = member;
+
+  function assertReachable() {
+    if (!recordServer.isReachable) {
+      throw new AppError('connectionNeeded', 'isReachable is false');
+    }
+  }
 
   function readDocuments(source) {
     const collectionDocuments = documentsByCollection[source.collection] ?? [];
@@ -45,14 +56,20 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   jest.mocked(watchUserId).mockReturnValue(jest.fn());
   jest.mocked(watchMember).mockReturnValue(jest.fn());
   jest
+    .mocked(updateMemberPreferences)
+    .mockReset()
+    .mockImplementation(async (_client, changes) => {
+      assertReachable();
+      preferences = applyPreferenceChanges(preferences, changes);
+      return preferences;
+    });
+  jest
     .mocked(callFunction)
     .mockImplementation(async (_firebase, contract, input) =>
       functions[contract.name](input),
     );
   jest.mocked(fetchDocuments).mockImplementation(async (_firestore, source) => {
-    if (!recordServer.isReachable) {
-      throw new AppError('connectionNeeded', 'isReachable is false');
-    }
+    assertReachable();
     return readDocuments(source);
   });
   jest
@@ -66,6 +83,7 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   return {
     recordServer,
     signInMember: jest.mocked(signInMember),
+    getPreferences: () => preferences,
     getMemberObserver: () => jest.mocked(watchMember).mock.lastCall[2],
     setDocuments(collection, collectionDocuments) {
       documentsByCollection[collection] = collectionDocuments;

@@ -1,7 +1,15 @@
-import {doc, onSnapshot} from 'firebase/firestore';
+import {doc, onSnapshot, runTransaction} from 'firebase/firestore';
+import {
+  applyPreferenceChanges,
+  type MemberPreferences,
+  type PreferenceChanges,
+} from '../domain/memberPreferences';
 import {memberSchema, type Member} from '../models/member';
+import {assertOnline} from './connectivity';
 import type {FirebaseClient} from './firebaseClient';
 import {logWarning} from './logger';
+import type {MemberClient} from './memberClient';
+import {waitForResponse} from './request';
 
 export interface MemberObserver {
   onChange: (member: Member) => void;
@@ -42,4 +50,23 @@ export function watchMember(
     },
     error => logWarning(`Listener on members/${memberId} failed`, error),
   );
+}
+
+/** Returns the stored preferences. Offline it rejects with `connectionNeeded` and queues nothing. */
+export async function updateMemberPreferences(
+  {firestore, memberId}: Pick<MemberClient, 'firestore' | 'memberId'>,
+  changes: PreferenceChanges,
+  timeoutMs?: number,
+): Promise<MemberPreferences> {
+  assertOnline('updateMemberPreferences');
+  const reference = doc(firestore, 'members', memberId);
+  // The rules require every preference, and a document made in the console may lack some.
+  const update = runTransaction(firestore, async transaction => {
+    const snapshot = await transaction.get(reference);
+    const member = memberSchema.parse({...snapshot.data(), id: memberId});
+    const preferences = applyPreferenceChanges(member, changes);
+    transaction.update(reference, preferences);
+    return preferences;
+  });
+  return waitForResponse(update, timeoutMs);
 }

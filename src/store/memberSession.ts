@@ -1,8 +1,9 @@
-import {onlineManager, QueryClient} from '@tanstack/react-query';
+import {QueryClient} from '@tanstack/react-query';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {AppError, hasErrorCode} from '../models/appError';
+import {hasErrorCode} from '../models/appError';
 import type {Member} from '../models/member';
 import {callFunction} from '../services/callableService';
+import {assertOnline} from '../services/connectivity';
 import {prepareInstallation} from '../services/installationService';
 import type {MemberClient} from '../services/memberClient';
 import {openMemberStorage} from '../services/storage/databases';
@@ -67,12 +68,7 @@ export async function openMemberSession(
     ),
     queryClient: createQueryClient(),
     async callFunction(contract, input, timeoutMs) {
-      if (!onlineManager.isOnline()) {
-        throw new AppError(
-          'connectionNeeded',
-          `${contract.name} was called while offline`,
-        );
-      }
+      assertOnline(contract.name);
       try {
         return await callFunction(firebase, contract, input, timeoutMs);
       } catch (error) {
