@@ -64,7 +64,7 @@ export function createFakeGateways(deviceStorage: DeviceStorage): FakeGateways {
     calendar: createFakeCalendarGateway(deviceStorage),
     notifications: createFakeNotificationGateway(deviceStorage),
     scanner: createFakeScannerGateway(deviceStorage),
-    share: createFakeShareGateway(deviceStorage),
+    share: createFakeShareGateway(),
     push: createFakePushGateway(deviceStorage),
     haptics: createFakeHapticsGateway(),
     links: createFakeLinkGateway(),
