@@ -2,17 +2,18 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ConfirmationContext,
-  type ConfirmationRequest,
-  type RequestConfirmation,
+  type Choice,
+  type ChoiceRequest,
+  type RequestChoice,
 } from '../../hooks/app/useConfirmation';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Sheet} from './Sheet';
 
-interface Confirmation extends ConfirmationRequest {
+interface Confirmation extends ChoiceRequest {
   sequenceNumber: number;
   isOpen: boolean;
-  resolve: (isConfirmed: boolean) => void;
+  resolve: (choice: Choice) => void;
 }
 
 export function ConfirmationProvider({
@@ -23,7 +24,7 @@ export function ConfirmationProvider({
   const {t} = useTranslation();
   const [confirmation, setConfirmation] = useState<Confirmation>();
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
+  const requestChoice = useCallback<RequestChoice>(
     request =>
       new Promise(resolve => {
         setConfirmation(previous => ({
@@ -36,34 +37,41 @@ export function ConfirmationProvider({
     [],
   );
 
-  function submitAnswer(isConfirmed: boolean): void {
+  function submitAnswer(choice: Choice): void {
     if (confirmation) {
-      confirmation.resolve(isConfirmed);
+      confirmation.resolve(choice);
       // The text stays while the sheet slides away.
       setConfirmation({...confirmation, isOpen: false});
     }
   }
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={requestChoice}>
       {children}
       {confirmation && (
         <Sheet
           key={confirmation.sequenceNumber}
           isOpen={confirmation.isOpen}
           title={confirmation.title}
-          onClose={() => submitAnswer(false)}>
+          onClose={() => submitAnswer('cancel')}>
           <AppText color="textSecondary" className="pb-2">
             {confirmation.message}
           </AppText>
           <Button
             label={confirmation.confirmLabel}
-            onPress={() => submitAnswer(true)}
+            onPress={() => submitAnswer('confirm')}
           />
+          {confirmation.alternativeLabel ? (
+            <Button
+              variant="outlined"
+              label={confirmation.alternativeLabel}
+              onPress={() => submitAnswer('alternative')}
+            />
+          ) : null}
           <Button
             variant="tonal"
             label={confirmation.cancelLabel ?? t('actions.cancel')}
-            onPress={() => submitAnswer(false)}
+            onPress={() => submitAnswer('cancel')}
           />
         </Sheet>
       )}

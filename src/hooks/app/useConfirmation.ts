@@ -1,4 +1,4 @@
-import {createContext} from 'react';
+import {createContext, useCallback} from 'react';
 import {useRequiredContext} from './useRequiredContext';
 
 export interface ConfirmationRequest {
@@ -8,15 +8,32 @@ export interface ConfirmationRequest {
   cancelLabel?: string;
 }
 
+export interface ChoiceRequest extends ConfirmationRequest {
+  /** Adds a second way to proceed. */
+  alternativeLabel?: string;
+}
+
+/** Dismissing the sheet gives `cancel`. */
+export type Choice = 'confirm' | 'alternative' | 'cancel';
+
+export type RequestChoice = (request: ChoiceRequest) => Promise<Choice>;
+
 export type RequestConfirmation = (
   request: ConfirmationRequest,
 ) => Promise<boolean>;
 
-export const ConfirmationContext = createContext<RequestConfirmation | null>(
-  null,
-);
+export const ConfirmationContext = createContext<RequestChoice | null>(null);
 
-/** Returns a function that opens the confirmation sheet and resolves to the member's answer. */
-export function useConfirmation(): RequestConfirmation {
+/** Returns a function that opens the confirmation sheet and resolves to the pressed button. */
+export function useChoice(): RequestChoice {
   return useRequiredContext(ConfirmationContext, 'ConfirmationContext');
+}
+
+/** Returns a function that opens the confirmation sheet and resolves to whether the member confirmed. */
+export function useConfirmation(): RequestConfirmation {
+  const requestChoice = useChoice();
+  return useCallback(
+    async request => (await requestChoice(request)) === 'confirm',
+    [requestChoice],
+  );
 }
