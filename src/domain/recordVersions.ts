@@ -12,15 +12,25 @@ export function calculateUpdatedAt(
   return previous ? Math.max(now, previous.updatedAt + 1) : now;
 }
 
+/** Deleting a box deletes its ledger, so no edit may restore the box. */
+export function isPermanentlyDeleted(
+  collection: RecordCollection,
+  version: RecordVersion | undefined,
+): boolean {
+  return collection === 'boxes' && isTombstone(version);
+}
+
 /** The conflict rule. firestore.rules applies the same rule to uploads. */
 export function shouldAcceptRemoteVersion(
   collection: RecordCollection,
   local: RecordVersion,
   remote: RecordVersion,
 ): boolean {
-  // Deleting a box deletes its ledger, so no edit may restore the box.
-  if (collection === 'boxes' && (isTombstone(local) || isTombstone(remote))) {
-    return isTombstone(remote);
+  if (isPermanentlyDeleted(collection, remote)) {
+    return true;
   }
-  return remote.updatedAt >= local.updatedAt;
+  return (
+    !isPermanentlyDeleted(collection, local) &&
+    remote.updatedAt >= local.updatedAt
+  );
 }

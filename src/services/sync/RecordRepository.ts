@@ -1,8 +1,10 @@
 import {Mutex} from 'es-toolkit/promise';
 import {
   calculateUpdatedAt,
+  isPermanentlyDeleted,
   shouldAcceptRemoteVersion,
 } from '../../domain/recordVersions';
+import {AppError} from '../../models/appError';
 import {instantSchema} from '../../models/fields';
 import {
   isTombstone,
@@ -152,10 +154,11 @@ export class RecordRepository {
   private buildPendingRecord(change: RecordChange): StoredRecord {
     const {collection} = change;
     const id = change.type === 'save' ? change.content.id : change.id;
-    const updatedAt = calculateUpdatedAt(
-      this.getNow(),
-      this.index.getStoredRecord(collection, id)?.version,
-    );
+    const previous = this.index.getStoredRecord(collection, id)?.version;
+    if (change.type === 'save' && isPermanentlyDeleted(collection, previous)) {
+      throw new AppError('recordDeleted', `${collection}/${id} is deleted`);
+    }
+    const updatedAt = calculateUpdatedAt(this.getNow(), previous);
     const fields =
       change.type === 'save' ? change.content : {id, deletedAt: updatedAt};
     return {
