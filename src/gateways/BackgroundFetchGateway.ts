@@ -1,1 +1,6 @@
-export type BackgroundFetchGateway = object;
+export interface BackgroundFetchGateway {
+  /** Runs `task`, which must not reject, whenever the system wakes the app. Call it at startup. */
+  registerTask(task: () => Promise<void>): void;
+  /** False if Background App Refresh is off or restricted on iOS. */
+  isAvailable(): Promise<boolean>;
+}

@@ -1,8 +1,87 @@
+import {Mutex} from 'es-toolkit/promise';
+import {timestampSchema} from '../models/fields';
 import type {FirebaseClient} from '../services/firebaseClient';
-import type {PushGateway} from './PushGateway';
+import {updateMemberPreferences} from '../services/memberService';
+import {logUnexpectedError} from '../services/notifications/notificationErrors';
+import {
+  fetchMessagesAfter,
+  INITIAL_CURSOR,
+  watchNewestMessage,
+  type MessageCursor,
+} from '../services/notifications/pushMessageService';
+import type {PushGateway, PushListener, PushRecipient} from './PushGateway';
 
-export function createFirestorePushGateway(
-  firebase: FirebaseClient,
-): PushGateway {
-  return {firebase};
+// Sign-out removes the cursor, so its presence means that the installation is registered.
+const CURSOR_KEY = 'cursor/notifications';
+
+/** Push without a vendor: the app reads the member's `notifications` documents itself. */
+export function createFirestorePushGateway({
+  firestore,
+}: FirebaseClient): PushGateway {
+  const mutex = new Mutex();
+  let listener: PushListener | undefined;
+
+  /** A live update and a background fetch can overlap, and must not read the same cursor. */
+  async function runExclusively<T>(task: () => Promise<T>): Promise<T> {
+    await mutex.acquire();
+    return task().finally(() => mutex.release());
+  }
+
+  async function ensureRegistered({
+    memberId,
+    installationId,
+    storage,
+  }: PushRecipient): Promise<MessageCursor> {
+    const storedCursor = await storage.readValue(CURSOR_KEY, timestampSchema);
+    if (storedCursor) {
+      return storedCursor;
+    }
+    const {nextCursor} = await fetchMessagesAfter(
+      firestore,
+      memberId,
+      INITIAL_CURSOR,
+    );
+    await updateMemberPreferences(
+      {firestore, memberId},
+      {pushToken: installationId},
+    );
+    await storage.writeValue(CURSOR_KEY, nextCursor);
+    return nextCursor;
+  }
+
+  function fetchMessages(recipient: PushRecipient): Promise<number> {
+    return runExclusively(async () => {
+      const {messages, nextCursor} = await fetchMessagesAfter(
+        firestore,
+        recipient.memberId,
+        await ensureRegistered(recipient),
+      );
+      // Writing first prevents a repeat after a crash, and rejects after a sign-out.
+      await recipient.storage.writeValue(CURSOR_KEY, nextCursor);
+      for (const message of messages) {
+        await listener?.(message).catch(logUnexpectedError);
+      }
+      return messages.length;
+    });
+  }
+
+  return {
+    fetchMessages,
+    async register(recipient) {
+      await runExclusively(() => ensureRegistered(recipient));
+    },
+    async unregister({memberId}) {
+      await runExclusively(() =>
+        updateMemberPreferences({firestore, memberId}, {pushToken: null}),
+      );
+    },
+    onMessage(newListener) {
+      listener = newListener;
+    },
+    watchMessages(recipient) {
+      return watchNewestMessage(firestore, recipient.memberId, () =>
+        fetchMessages(recipient).catch(logUnexpectedError),
+      );
+    },
+  };
 }

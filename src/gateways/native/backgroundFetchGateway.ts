@@ -1,3 +1,35 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import {logWarning} from '../../services/logger';
 import type {BackgroundFetchGateway} from '../BackgroundFetchGateway';
 
-export const backgroundFetchGateway: BackgroundFetchGateway = {};
+// The shortest interval that either platform accepts.
+const FETCH_INTERVAL_MINUTES = 15;
+
+export const backgroundFetchGateway: BackgroundFetchGateway = {
+  registerTask(task) {
+    async function runTask(taskId: string): Promise<void> {
+      await task();
+      BackgroundFetch.finish(taskId);
+    }
+
+    // Android uses the headless task once the app's activity has been closed.
+    BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
+      timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
+    );
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: FETCH_INTERVAL_MINUTES,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+        enableHeadless: true,
+        startOnBoot: true,
+        stopOnTerminate: false,
+      },
+      runTask,
+      taskId => BackgroundFetch.finish(taskId),
+    ).catch(error => logWarning('BackgroundFetch.configure failed', error));
+  },
+
+  async isAvailable() {
+    return (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE;
+  },
+};

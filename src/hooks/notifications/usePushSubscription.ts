@@ -1,0 +1,24 @@
+import {focusManager} from '@tanstack/react-query';
+import {useEffect, useSyncExternalStore} from 'react';
+import {logUnexpectedError} from '../../services/notifications/notificationErrors';
+import {useGateways} from '../app/useAppDependencies';
+import {useIsOnline} from '../app/useIsOnline';
+import {useMemberSession} from '../session/useSession';
+
+/** Registers the installation, and receives messages while the app is in the foreground. */
+export function usePushSubscription(): void {
+  const {push} = useGateways();
+  const session = useMemberSession();
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+
+  useEffect(() => {
+    if (!isOnline || !isInForeground) {
+      return undefined;
+    }
+    push.register(session).catch(logUnexpectedError);
+    return push.watchMessages(session);
+  }, [push, session, isOnline, isInForeground]);
+}
