@@ -1,1 +1,3 @@
-export {};
+export {notifyDeskReply} from './notifyDeskReply';
+export {notifyGatheringChange} from './notifyGatheringChange';
+export {notifySeatOffer} from './notifySeatOffer';

@@ -1,0 +1,80 @@
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
+import {
+  EVENT_CATEGORIES,
+  type NotificationEvent,
+} from '../../../src/models/notification';
+import {firestore} from '../adminApp';
+
+const MEMBER_PAGE_SIZE = 500;
+
+export interface NotificationRequest {
+  /** Must be the same when a trigger is retried. The document id is `{eventId}_{memberId}`. */
+  eventId: string;
+  event: NotificationEvent;
+  /** After this instant the app skips the document, and Firestore's TTL policy deletes it. */
+  expiresAt: number;
+}
+
+function isRecipient(
+  member: DocumentSnapshot,
+  event: NotificationEvent,
+): boolean {
+  return (
+    member.get('status') === 'active' &&
+    member.get(`notifyPrefs.${EVENT_CATEGORIES[event.type]}`) !== false
+  );
+}
+
+/** An existing document is left unchanged, because a new `createdAt` would deliver it again. */
+async function createMissingNotifications(
+  members: DocumentSnapshot[],
+  {eventId, event, expiresAt}: NotificationRequest,
+): Promise<void> {
+  const memberIds = members
+    .filter(member => isRecipient(member, event))
+    .map(member => member.id);
+  if (memberIds.length === 0) {
+    return;
+  }
+  const snapshots = await firestore.getAll(
+    ...memberIds.map(id => firestore.doc(`notifications/${eventId}_${id}`)),
+  );
+  const batch = firestore.batch();
+  snapshots.forEach((snapshot, index) => {
+    if (!snapshot.exists) {
+      batch.create(snapshot.ref, {
+        memberId: memberIds[index],
+        event,
+        createdAt: FieldValue.serverTimestamp(),
+        expiresAt: Timestamp.fromMillis(expiresAt),
+      });
+    }
+  });
+  await batch.commit();
+}
+
+export async function notifyMember(
+  memberId: string,
+  request: NotificationRequest,
+): Promise<void> {
+  const member = await firestore.doc(`members/${memberId}`).get();
+  await createMissingNotifications([member], request);
+}
+
+export async function notifyAllMembers(
+  request: NotificationRequest,
+): Promise<void> {
+  const pageQuery = firestore
+    .collection('members')
+    .select('status', 'notifyPrefs')
+    .limit(MEMBER_PAGE_SIZE);
+  let page = await pageQuery.get();
+  while (!page.empty) {
+    await createMissingNotifications(page.docs, request);
+    page = await pageQuery.startAfter(page.docs.at(-1)).get();
+  }
+}
