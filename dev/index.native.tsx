@@ -1,7 +1,6 @@
-import {AppRegistry, NativeModules} from 'react-native';
-import {App} from '../App';
-import appManifest from '../app.json';
+import {NativeModules} from 'react-native';
 import {createNativeDependencies} from '../src/gateways/native/nativeDependencies';
+import {registerNativeApp} from '../src/registerNativeApp';
 import {connectEmulators} from './backend/connectEmulators';
 import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
 
@@ -12,6 +11,4 @@ const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL)
 const dependencies = createNativeDependencies(EMULATOR_APP_CONFIG);
 connectEmulators(dependencies.firebase, metroHost);
 
-AppRegistry.registerComponent(appManifest.name, () => () => (
-  <App {...dependencies} />
-));
+registerNativeApp(dependencies);

@@ -3,7 +3,9 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {AppRegistry} from 'react-native';
 import {App} from '../App';
 import appManifest from '../app.json';
+import {createFirestorePushGateway} from '../src/gateways/firestorePushGateway';
 import {createFirebaseClient} from '../src/services/firebaseClient';
+import {startNotificationDelivery} from '../src/services/notifications/notificationDelivery';
 import {connectEmulators} from './backend/connectEmulators';
 import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
 import {createFakeGateways} from './fakes/fakeGateways';
@@ -25,12 +27,14 @@ function startApp(): void {
     fakeGateways.network.setOnline(false),
   );
 
+  const dependencies = {
+    config: EMULATOR_APP_CONFIG,
+    firebase,
+    gateways: {...fakeGateways, push: createFirestorePushGateway(firebase)},
+  };
+  startNotificationDelivery(dependencies);
   AppRegistry.registerComponent(appManifest.name, () => () => (
-    <App
-      config={EMULATOR_APP_CONFIG}
-      firebase={firebase}
-      gateways={fakeGateways}
-    />
+    <App {...dependencies} />
   ));
   AppRegistry.runApplication(appManifest.name, {
     rootTag: document.getElementById('root'),

@@ -30,6 +30,8 @@ export const backgroundFetchGateway: BackgroundFetchGateway = {
   },
 
   async isAvailable() {
-    return (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE;
+    return (
+      (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE
+    );
   },
 };

@@ -1,0 +1,54 @@
+import {isEqual} from 'es-toolkit/predicate';
+import {useEffect, useRef} from 'react';
+import type {ScheduledNotification} from '../../models/notification';
+import {logUnexpectedError} from '../../services/notifications/notificationErrors';
+import {buildSchedule} from '../../services/notifications/notificationSchedule';
+import {useGateways} from '../app/useAppDependencies';
+import {useGatherings} from '../gatherings/useGatherings';
+import {useRsvps} from '../gatherings/useRsvps';
+import {useRecords} from '../records/useRecords';
+import {useMember} from '../session/useSession';
+import {useNotificationPermission} from './useNotificationPermission';
+
+/** Keeps the phone's scheduled notifications equal to the member's reminders. */
+export function useReminderSchedule(): void {
+  const {notifications} = useGateways();
+  const {permission} = useNotificationPermission();
+  const {notifyPrefs, biometricLock: isRedacted} = useMember();
+  const boxes = useRecords('boxes');
+  const ledgerEntries = useRecords('ledger');
+  const {documents: gatherings, status: gatheringStatus} = useGatherings();
+  const {documents: rsvps, status: rsvpStatus} = useRsvps();
+  const appliedScheduleRef = useRef<ScheduledNotification[]>(null);
+  const canSchedule =
+    permission === 'granted' &&
+    gatheringStatus !== 'loading' &&
+    rsvpStatus !== 'loading';
+
+  useEffect(() => {
+    if (!canSchedule) {
+      return;
+    }
+    const schedule = buildSchedule(
+      {notifyPrefs, boxes, ledgerEntries, gatherings, rsvps},
+      {isRedacted},
+    );
+    // Most changes to the records leave the schedule equal, and applying it takes up to 100 native calls.
+    if (!isEqual(schedule, appliedScheduleRef.current)) {
+      appliedScheduleRef.current = schedule;
+      notifications.replaceSchedule(schedule).catch(error => {
+        appliedScheduleRef.current = null;
+        logUnexpectedError(error);
+      });
+    }
+  }, [
+    notifications,
+    canSchedule,
+    isRedacted,
+    notifyPrefs,
+    boxes,
+    ledgerEntries,
+    gatherings,
+    rsvps,
+  ]);
+}

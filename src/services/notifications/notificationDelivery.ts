@@ -1,0 +1,96 @@
+// This module also runs in Android's headless task, where React and the session do not exist.
+import type {Gateways} from '../../gateways/Gateways';
+import {gatheringSource} from '../../models/gathering';
+import type {Member} from '../../models/member';
+import {EVENT_CATEGORIES, type PushMessage} from '../../models/notification';
+import {createRsvpSource} from '../../models/rsvp';
+import {fetchDocuments} from '../documentService';
+import type {FirebaseClient} from '../firebaseClient';
+import {prepareInstallation} from '../installationService';
+import {openMemberStorage} from '../storage/databases';
+import type {MemberStorage} from '../storage/MemberStorage';
+import {readStoredMember} from '../storedMemberService';
+import {RecordRepository} from '../sync/RecordRepository';
+import {buildEventNotification} from './notificationContent';
+import {logUnexpectedError} from './notificationErrors';
+import {buildSchedule} from './notificationSchedule';
+
+interface DeliveryDependencies {
+  firebase: FirebaseClient;
+  gateways: Gateways;
+}
+
+async function displayMessage(
+  {notifications, secureStorage}: Gateways,
+  {memberId, event, expiresAt}: PushMessage,
+): Promise<void> {
+  const member = await readStoredMember(secureStorage);
+  // The member may have turned the category off since the server wrote the message.
+  if (
+    member?.id === memberId &&
+    member.notifyPrefs[EVENT_CATEGORIES[event.type]] &&
+    expiresAt > Date.now() &&
+    (await notifications.getPermission()) === 'granted'
+  ) {
+    await notifications.displayNotification(
+      buildEventNotification(event, {isRedacted: member.biometricLock}),
+    );
+  }
+}
+
+async function refreshSchedule(
+  {firebase: {firestore}, gateways}: DeliveryDependencies,
+  member: Member,
+  storage: MemberStorage,
+): Promise<void> {
+  const [gatherings, rsvps, records] = await Promise.all([
+    fetchDocuments(firestore, gatheringSource),
+    fetchDocuments(firestore, createRsvpSource(member.id)),
+    RecordRepository.open(storage),
+  ]);
+  const sources = {
+    notifyPrefs: member.notifyPrefs,
+    boxes: records.listRecords('boxes'),
+    ledgerEntries: records.listRecords('ledger'),
+    gatherings,
+    rsvps,
+  };
+  await gateways.notifications.replaceSchedule(
+    buildSchedule(sources, {isRedacted: member.biometricLock}),
+  );
+}
+
+async function runBackgroundFetch(
+  dependencies: DeliveryDependencies,
+): Promise<void> {
+  const {notifications, push, secureStorage} = dependencies.gateways;
+  // A new installation has no permission, so it never uses a member left in the iOS keychain.
+  if ((await notifications.getPermission()) !== 'granted') {
+    return;
+  }
+  const member = await readStoredMember(secureStorage);
+  if (!member) {
+    return;
+  }
+  const storage = await openMemberStorage(member.id);
+  const messageCount = await push.fetchMessages({
+    memberId: member.id,
+    installationId: await prepareInstallation(secureStorage),
+    storage,
+  });
+  // An offer, a move and a cancellation each change the reminders.
+  if (messageCount > 0) {
+    await refreshSchedule(dependencies, member, storage);
+  }
+}
+
+/** Displays push messages, and fetches them when the system wakes the app. Call it once, at startup. */
+export function startNotificationDelivery(
+  dependencies: DeliveryDependencies,
+): void {
+  const {gateways} = dependencies;
+  gateways.push.onMessage(message => displayMessage(gateways, message));
+  gateways.backgroundFetch.registerTask(() =>
+    runBackgroundFetch(dependencies).catch(logUnexpectedError),
+  );
+}
