@@ -7,8 +7,10 @@ const TRANSPILED_PACKAGES = [
   '@notifee',
   '@shopify/flash-list',
   'iconsax-react-native',
+  'kdbush',
   'nanoid',
   'standard-navigation',
+  'supercluster',
 ];
 
 const unitProject = {

@@ -1,5 +1,6 @@
 import {
   collection,
+  documentId,
   getDocsFromServer,
   onSnapshot,
   query,
@@ -15,9 +16,12 @@ import {waitForResponse} from './request';
 
 function buildQuery<T>(firestore: Firestore, source: DocumentSource<T>): Query {
   const reference = collection(firestore, source.collection);
-  return source.filter
-    ? query(reference, where(source.filter.field, '==', source.filter.value))
-    : reference;
+  if (!source.filter) {
+    return reference;
+  }
+  const {field, value} = source.filter;
+  const fieldPath = field === 'id' ? documentId() : field;
+  return query(reference, where(fieldPath, '==', value));
 }
 
 function parseSnapshot<T>(
