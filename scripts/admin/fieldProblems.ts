@@ -1,11 +1,16 @@
 import type * as z from 'zod';
 import {consoleNumberSchema} from '../../src/models/consoleFields';
-import {contentDateSchema, contentInstantSchema} from '../../src/models/fields';
+import {
+  calendarDateSchema,
+  contentDateSchema,
+  contentInstantSchema,
+} from '../../src/models/fields';
 
-// zod's own message for each of these unions is only "Invalid input".
-const UNION_MESSAGES = new Map<unknown, string>([
+// zod's own messages for these schemas do not name the expected form.
+const SCHEMA_MESSAGES = new Map<unknown, string>([
   [contentInstantSchema, 'expected a timestamp'],
   [contentDateSchema, 'expected a date as YYYY-MM-DD'],
+  [calendarDateSchema, 'expected a date as YYYY-MM-DD'],
   [consoleNumberSchema, 'expected a number'],
 ]);
 
@@ -26,7 +31,7 @@ export function listFieldProblems(
 ): string[] {
   const {error} = schema.safeParse(document, {
     reportInput: true,
-    error: issue => UNION_MESSAGES.get(issue.inst),
+    error: issue => SCHEMA_MESSAGES.get(issue.inst),
   });
   return error?.issues.map(describeIssue) ?? [];
 }

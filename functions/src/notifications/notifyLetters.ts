@@ -17,9 +17,9 @@ const clubTimeZone = defineString('CLUB_TIME_ZONE', {
 
 async function notifyIfIssuedToday(
   snapshot: DocumentSnapshot | undefined,
+  now: number,
 ): Promise<void> {
   const letter = parseSnapshot(letterSchema, snapshot);
-  const now = Date.now();
   if (
     letter &&
     isIssuedToday(snapshot?.get('issuedOn'), now, clubTimeZone.value())
@@ -32,20 +32,22 @@ async function notifyIfIssuedToday(
   }
 }
 
+export async function notifyTodaysLetters(now: number): Promise<void> {
+  // issuedOn is a string or a timestamp, so no single filter selects today's letters.
+  const {docs} = await firestore.collection('letters').get();
+  for (const snapshot of docs) {
+    await notifyIfIssuedToday(snapshot, now);
+  }
+}
+
 /** Announces the letters that were written before their issue date. */
 export const notifyIssuedLetters = onSchedule(
   {schedule: '0 9 * * *', timeZone: clubTimeZone, retryCount: 3},
-  async () => {
-    // issuedOn is a string or a timestamp, so no single filter selects today's letters.
-    const {docs} = await firestore.collection('letters').get();
-    for (const snapshot of docs) {
-      await notifyIfIssuedToday(snapshot);
-    }
-  },
+  () => notifyTodaysLetters(Date.now()),
 );
 
 /** Announces a letter that is written on its issue date. */
 export const notifyLetterChange = onDocumentWritten(
   {document: 'letters/{letterId}', retry: true},
-  ({data}) => notifyIfIssuedToday(data?.after),
+  ({data}) => notifyIfIssuedToday(data?.after, Date.now()),
 );

@@ -108,15 +108,12 @@ async function handleEvent({type, detail}: Event): Promise<void> {
   }
 }
 
-// iOS sends an event for the press that launched the app; Android has to be asked.
-const emitLaunchPress = once(() => {
-  if (Platform.OS === 'android') {
-    notifee
-      .getInitialNotification()
-      .then(initial => emitPress(initial?.notification))
-      .catch(error => logWarning('getInitialNotification failed', error));
-  }
-});
+const emitLaunchPress = once(() =>
+  notifee
+    .getInitialNotification()
+    .then(initial => emitPress(initial?.notification))
+    .catch(error => logWarning('getInitialNotification failed', error)),
+);
 
 /** Call it at startup: Notifee sends events before React renders, and without React on Android. */
 export function registerNotifeeHandlers(): void {
@@ -140,7 +137,10 @@ export const notificationGateway: NotificationGateway = {
   },
 
   onPress(listener) {
-    emitLaunchPress();
+    // iOS sends an event for the press that launched the app; Android has to be queried.
+    if (Platform.OS === 'android') {
+      emitLaunchPress();
+    }
     return pressBuffer.onPress(listener);
   },
 };
