@@ -1,35 +1,45 @@
-import SystemPicker from '@react-native-community/datetimepicker';
-import type {ReactNode} from 'react';
+import SystemPicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/overlays/Sheet';
+import {showErrorToast} from '../../hooks/app/toasts';
 import {useTheme} from '../../hooks/app/useTheme';
 import type {DateTimePickerProps} from '../DateTimePicker';
 
-/** Android shows its own dialog while the picker is mounted. */
-function AndroidPicker({
-  isOpen,
-  mode,
-  value,
-  onChange,
-  onClose,
-}: DateTimePickerProps): ReactNode {
-  if (!isOpen) {
-    return null;
-  }
-  return (
-    <SystemPicker
-      mode={mode}
-      value={value}
-      is24Hour
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
+const MONDAY = 1;
+
+/** Shows Android's dialog while it is mounted. */
+function AndroidDialog(props: DateTimePickerProps): ReactNode {
+  // The dialog opens once: opening it again on a re-render would reset the member's selection.
+  const [initialProps] = useState(props);
+
+  useEffect(() => {
+    const {mode, value, onChange, onClose} = initialProps;
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+      onDismiss: onClose,
+      onValueChange: (_event, date) => {
         onClose();
         onChange(date);
-      }}
-    />
-  );
+      },
+      onError: error => {
+        onClose();
+        showErrorToast(error);
+      },
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [initialProps]);
+
+  return null;
 }
 
 function IosPicker({
@@ -61,9 +71,8 @@ function IosPicker({
 }
 
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
-  return Platform.OS === 'android' ? (
-    <AndroidPicker {...props} />
-  ) : (
-    <IosPicker {...props} />
-  );
+  if (Platform.OS === 'android') {
+    return props.isOpen && <AndroidDialog {...props} />;
+  }
+  return <IosPicker {...props} />;
 }
