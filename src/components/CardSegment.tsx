@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Divider} from './Divider';
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a card in a virtualized list. Give the list `ItemSeparatorComponent={null}`. */
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: CardSegmentProps): ReactNode {
+  return (
+    <View
+      className={`bg-surface px-4 ${isFirst ? 'rounded-t-card pt-1' : ''} ${isLast ? 'mb-3 rounded-b-card pb-1' : ''}`}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import {uniq} from 'es-toolkit/array';
+import type {Reading} from '../../models/reading';
+import type {ReadingHistory} from './readingHistory';
+import {getRangeStatus, type Metric} from './safeRanges';
+
+const BUCKET_COUNT = 60;
+
+export interface ChartPoint {
+  at: number;
+  value: number;
+}
+
+export interface ChartSeries {
+  /** Oldest first. */
+  points: ChartPoint[];
+  /** The most extreme point of each run of points outside the safe range. */
+  outliers: ChartPoint[];
+  minValue: number;
+  maxValue: number;
+  outOfRangeCount: number;
+}
+
+/** Keeps the oldest and newest readings, and the minimum and maximum of each time bucket. */
+function downsampleReadings(readings: Reading[], metric: Metric): Reading[] {
+  const newest = readings[0];
+  const oldest = readings[readings.length - 1];
+  if (!newest || !oldest || readings.length <= 2 * BUCKET_COUNT) {
+    return readings;
+  }
+  const bucketMs = (newest.at - oldest.at + 1) / BUCKET_COUNT;
+  const buckets = new Map<number, {min: Reading; max: Reading}>();
+  for (const reading of readings) {
+    const bucketIndex = Math.floor((reading.at - oldest.at) / bucketMs);
+    const bucket = buckets.get(bucketIndex);
+    if (!bucket) {
+      buckets.set(bucketIndex, {min: reading, max: reading});
+    } else if (reading[metric] < bucket.min[metric]) {
+      bucket.min = reading;
+    } else if (reading[metric] > bucket.max[metric]) {
+      bucket.max = reading;
+    }
+  }
+  const extremes = Array.from(buckets.values(), ({min, max}) => [min, max]);
+  return uniq([oldest, newest, ...extremes.flat()]);
+}
+
+function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
+  const outliers: ChartPoint[] = [];
+  let previousStatus = 'inRange';
+  for (const point of points) {
+    const status = getRangeStatus(metric, point.value);
+    if (status !== 'inRange') {
+      const extreme = (status === previousStatus && outliers.pop()) || point;
+      const isMoreExtreme =
+        status === 'high'
+          ? point.value > extreme.value
+          : point.value < extreme.value;
+      outliers.push(isMoreExtreme ? point : extreme);
+    }
+    previousStatus = status;
+  }
+  return outliers;
+}
+
+/** `history.readings` must not be empty. */
+export function buildChartSeries(
+  {readings}: ReadingHistory,
+  metric: Metric,
+): ChartSeries {
+  const points = downsampleReadings(readings, metric)
+    .map(reading => ({at: reading.at, value: reading[metric]}))
+    .sort((first, second) => first.at - second.at);
+  const values = points.map(point => point.value);
+  return {
+    points,
+    outliers: findOutliers(points, metric),
+    minValue: Math.min(...values),
+    maxValue: Math.max(...values),
+    outOfRangeCount: readings.filter(
+      reading => getRangeStatus(metric, reading[metric]) !== 'inRange',
+    ).length,
+  };
+}

@@ -1,0 +1,142 @@
+import {partition} from 'es-toolkit/array';
+import {sumBy} from 'es-toolkit/math';
+import type {Box} from '../../models/box';
+import type {CalendarDate} from '../../models/fields';
+import {matchesSearch, normalizeSearchText} from '../search';
+import {isBoxReady, type InventoryItem} from './stock';
+
+export interface BoxRow {
+  type: 'box' | 'finishedBox';
+  key: string;
+  item: InventoryItem;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export type HumidorRow =
+  | BoxRow
+  | {type: 'line'; key: string; line: string; boxCount: number; stock: number}
+  | {type: 'finishedHeading'; key: string; boxCount: number};
+
+export interface HumidorTotals {
+  cigarCount: number;
+  boxCount: number;
+  readyBoxCount: number;
+}
+
+interface NormalizedNames {
+  line: string;
+  cigarName: string;
+}
+
+// Records are immutable, so each version is normalized once.
+const namesCache = new WeakMap<Box, NormalizedNames>();
+
+function getNormalizedNames(box: Box): NormalizedNames {
+  const names = namesCache.get(box) ?? {
+    line: normalizeSearchText(box.line),
+    cigarName: normalizeSearchText(box.cigarName),
+  };
+  namesCache.set(box, names);
+  return names;
+}
+
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function compareItems(first: InventoryItem, second: InventoryItem): number {
+  return (
+    compareText(
+      getNormalizedNames(first.box).cigarName,
+      getNormalizedNames(second.box).cigarName,
+    ) || compareText(first.box.readyOn, second.box.readyOn)
+  );
+}
+
+/** Returns the groups in alphabetical order, with boxes that have no line last. */
+function groupByLine(items: InventoryItem[]): [string, InventoryItem[]][] {
+  const itemsByLine = new Map<string, InventoryItem[]>();
+  for (const item of items) {
+    const {line} = getNormalizedNames(item.box);
+    const lineItems = itemsByLine.get(line) ?? [];
+    lineItems.push(item);
+    itemsByLine.set(line, lineItems);
+  }
+  return Array.from(itemsByLine).sort(
+    ([first], [second]) =>
+      Number(first === '') - Number(second === '') ||
+      compareText(first, second),
+  );
+}
+
+function buildBoxRows(type: BoxRow['type'], items: InventoryItem[]): BoxRow[] {
+  return [...items].sort(compareItems).map((item, index) => ({
+    type,
+    key: item.box.id,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+}
+
+export function searchInventory(
+  inventory: InventoryItem[],
+  query: string,
+): InventoryItem[] {
+  const normalizedQuery = normalizeSearchText(query);
+  if (normalizedQuery === '') {
+    return inventory;
+  }
+  return inventory.filter(({box}) => {
+    const {line, cigarName} = getNormalizedNames(box);
+    const details = normalizeSearchText(
+      [box.boxCode, box.location, box.decoded.year].join(' '),
+    );
+    return matchesSearch(`${line} ${cigarName} ${details}`, normalizedQuery);
+  });
+}
+
+/** Groups boxes by line. Finished boxes come last; a box that needs a recount is not finished. */
+export function buildHumidorRows(
+  inventory: InventoryItem[],
+  areFinishedBoxesShown: boolean,
+): HumidorRow[] {
+  const [activeItems, finishedItems] = partition(
+    inventory,
+    item => item.stock > 0 || item.isRecountNeeded,
+  );
+  const rows = groupByLine(activeItems).flatMap(
+    ([normalizedLine, items]): HumidorRow[] => [
+      {
+        type: 'line',
+        key: `line/${normalizedLine}`,
+        line: items[0]?.box.line ?? '',
+        boxCount: items.length,
+        stock: sumBy(items, item => item.stock),
+      },
+      ...buildBoxRows('box', items),
+    ],
+  );
+  if (finishedItems.length === 0) {
+    return rows;
+  }
+  return [
+    ...rows,
+    {type: 'finishedHeading', key: 'finished', boxCount: finishedItems.length},
+    ...buildBoxRows('finishedBox', areFinishedBoxesShown ? finishedItems : []),
+  ];
+}
+
+/** Counts only boxes in stock. */
+export function calculateHumidorTotals(
+  inventory: InventoryItem[],
+  today: CalendarDate,
+): HumidorTotals {
+  const items = inventory.filter(item => item.stock > 0);
+  return {
+    cigarCount: sumBy(items, item => item.stock),
+    boxCount: items.length,
+    readyBoxCount: items.filter(item => isBoxReady(item.box, today)).length,
+  };
+}

@@ -1,0 +1,52 @@
+import type {Box} from '../../models/box';
+import type {RegisterCigar, Strength} from '../../models/registerCigar';
+import {getShortCigarName} from '../humidor/boxNames';
+import {getCigarFullName} from '../register/cigarNames';
+import {normalizeSearchText} from '../search';
+import {findVitola, findVitolaInCigarName, type Vitola} from '../vitolas';
+
+/** What is known about the cigar in a box. */
+export interface CigarProfile {
+  /** Equal for all boxes of one cigar. */
+  cigarKey: string;
+  vitola: Vitola | undefined;
+  strength: Strength | null;
+}
+
+export interface ProfileIndex {
+  byRegisterId: Map<string | null, CigarProfile>;
+  byName: Map<string, CigarProfile>;
+}
+
+export function buildProfileIndex(cigars: RegisterCigar[]): ProfileIndex {
+  const index: ProfileIndex = {byRegisterId: new Map(), byName: new Map()};
+  for (const cigar of cigars) {
+    const profile = {
+      cigarKey: normalizeSearchText(getCigarFullName(cigar)),
+      vitola: findVitola(cigar.vitola),
+      strength: cigar.strength,
+    };
+    index.byRegisterId.set(cigar.id, profile);
+    index.byName.set(profile.cigarKey, profile);
+  }
+  return index;
+}
+
+/** Uses the box's register link, then a register cigar of the same name, then a vitola in the name. */
+export function getCigarProfile(box: Box, index: ProfileIndex): CigarProfile {
+  const linkedProfile = index.byRegisterId.get(box.registerCigarId);
+  if (linkedProfile) {
+    return linkedProfile;
+  }
+  const cigarKey = normalizeSearchText(`${box.line} ${getShortCigarName(box)}`);
+  const namedProfile =
+    index.byName.get(cigarKey) ??
+    index.byName.get(normalizeSearchText(box.cigarName));
+  return (
+    namedProfile ?? {
+      cigarKey,
+      vitola: findVitolaInCigarName(box.cigarName),
+      strength: null,
+    }
+  );
+}

@@ -1,0 +1,87 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState, type ReactNode} from 'react';
+import {Controller, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {DateTimeInput} from '../../components/form/DateTimeInput';
+import {FieldRow} from '../../components/form/FieldRow';
+import {FormField} from '../../components/form/FormField';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextField} from '../../components/form/TextField';
+import {SAFE_RANGES} from '../../domain/conditions/safeRanges';
+import {useDiscardGuard} from '../../hooks/app/useDiscardGuard';
+import {useRecordAction} from '../../hooks/records/useRecordAction';
+import {generateId} from '../../services/ids';
+import {saveReading} from '../../services/readingService';
+import {readingFormSchema, type ReadingFormValues} from './readingForm';
+
+const METRIC_FIELDS = ['tempC', 'rh'] as const;
+const PICKER_MODES = ['date', 'time'] as const;
+
+export function ReadingFormScreen(): ReactNode {
+  const {t} = useTranslation(['conditions', 'common']);
+  // One id per form, so that a repeated save cannot create a second reading.
+  const [id] = useState(() => generateId());
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(readingFormSchema),
+    defaultValues: {tempC: '', rh: '', at: Date.now()},
+  });
+  const closeForm = useDiscardGuard(formState.isDirty);
+  const saveAction = useRecordAction<ReadingFormValues>({
+    saveValues: (records, values) => saveReading(records, {...values, id}),
+    successMessage: t('form.saved'),
+    onSaved: closeForm,
+  });
+
+  return (
+    <FormScreen
+      title={t('addReading')}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          onPress={handleSubmit(values => saveAction.run(values))}
+          isBusy={saveAction.isRunning}
+        />
+      }>
+      <AppText color="textSecondary">
+        {t('safeRanges', {replace: SAFE_RANGES})}
+      </AppText>
+      {METRIC_FIELDS.map((metric, index) => (
+        <TextField
+          key={metric}
+          control={control}
+          name={metric}
+          label={t(`${metric}.name`)}
+          inputMode="decimal"
+          autoFocus={index === 0}
+          suffix={
+            <AppText color="textSecondary" className="pr-4">
+              {t(`${metric}.unit`)}
+            </AppText>
+          }
+        />
+      ))}
+      <Controller
+        control={control}
+        name="at"
+        render={({field, fieldState}) => (
+          <FormField error={fieldState.error?.message} focusRef={field.ref}>
+            <FieldRow>
+              {PICKER_MODES.map(mode => (
+                <FormField key={mode} label={t(`form.${mode}`)}>
+                  <DateTimeInput
+                    mode={mode}
+                    label={t(`form.${mode}`)}
+                    value={new Date(field.value)}
+                    onChange={date => field.onChange(date.getTime())}
+                  />
+                </FormField>
+              ))}
+            </FieldRow>
+          </FormField>
+        )}
+      />
+    </FormScreen>
+  );
+}

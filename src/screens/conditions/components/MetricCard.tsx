@@ -1,0 +1,64 @@
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {buildChartSeries} from '../../../domain/conditions/chartSeries';
+import type {ReadingHistory} from '../../../domain/conditions/readingHistory';
+import {SAFE_RANGES, type Metric} from '../../../domain/conditions/safeRanges';
+import {LineChart} from './LineChart';
+import {RangeBadge} from './RangeBadge';
+
+interface MetricCardProps {
+  metric: Metric;
+  history: ReadingHistory;
+  latestValue: number;
+}
+
+export function MetricCard({
+  metric,
+  history,
+  latestValue,
+}: MetricCardProps): ReactNode {
+  const {t} = useTranslation('conditions');
+  const series = useMemo(
+    () => buildChartSeries(history, metric),
+    [history, metric],
+  );
+  const name = t(`${metric}.name`);
+  const unit = t(`${metric}.unit`);
+  const {minValue, maxValue, outOfRangeCount} = series;
+
+  return (
+    <Card className="gap-1">
+      <View
+        accessible
+        className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View>
+          <AppText variant="overline">{name}</AppText>
+          <View className="flex-row items-baseline gap-1">
+            <AppText variant="display">
+              {t('value', {value: latestValue})}
+            </AppText>
+            <AppText variant="caption">{unit}</AppText>
+          </View>
+        </View>
+        <RangeBadge metric={metric} value={latestValue} />
+      </View>
+      <LineChart
+        series={series}
+        safeRange={SAFE_RANGES[metric]}
+        startAt={history.startAt}
+        endAt={history.endAt}
+        summary={t('chartSummary', {
+          name,
+          unit,
+          minValue,
+          maxValue,
+          outOfRangeCount,
+          readingCount: history.readings.length,
+        })}
+      />
+    </Card>
+  );
+}

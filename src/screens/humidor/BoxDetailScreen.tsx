@@ -1,0 +1,101 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {CardSegment} from '../../components/CardSegment';
+import {ListContent} from '../../components/layout/ListContent';
+import {StackScreen} from '../../components/layout/StackScreen';
+import {SectionHeading} from '../../components/SectionHeading';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {buildLedgerRows} from '../../domain/humidor/ledger';
+import {useDeleteBox} from '../../hooks/humidor/useDeleteBox';
+import {useInventoryItem} from '../../hooks/humidor/useInventory';
+import {useRecords} from '../../hooks/records/useRecords';
+import {useRecordsLoadState} from '../../hooks/records/useSync';
+import type {ScreenProps} from '../../navigation/routes';
+import {BoxMenu} from './components/BoxMenu';
+import {BoxOverview} from './components/BoxOverview';
+import {LedgerEntryRow} from './components/LedgerEntryRow';
+import {MissingBoxScreen} from './components/MissingBoxScreen';
+import type {StockOperation} from './stockForm';
+
+export function BoxDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'BoxDetail'>): ReactNode {
+  const {boxId} = route.params;
+  const {t} = useTranslation('humidor');
+  const {isOffline, refresh} = useRecordsLoadState();
+  const isFocused = useIsFocused();
+  const item = useInventoryItem(boxId);
+  const ledgerEntries = useRecords('ledger');
+  const ledgerRows = useMemo(
+    () => buildLedgerRows(ledgerEntries.filter(entry => entry.boxId === boxId)),
+    [ledgerEntries, boxId],
+  );
+  const deleteAction = useDeleteBox(navigation.goBack);
+
+  function openStockForm(operation: StockOperation): void {
+    navigation.navigate('StockForm', {boxId, operation});
+  }
+
+  if (!item) {
+    // After a deletion, the screen stays visible during the back transition.
+    const isClosing = deleteAction.isRunning || !isFocused;
+    return isClosing ? null : <MissingBoxScreen />;
+  }
+  const {box, stock} = item;
+  return (
+    <StackScreen
+      action={<BoxMenu boxId={boxId} onDelete={() => deleteAction.run(box)} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            label={t('stockForm.add.title')}
+            onPress={() => openStockForm('add')}
+          />
+          <Button
+            label={t('stockForm.remove.title')}
+            isDisabled={stock === 0}
+            onPress={() => openStockForm('remove')}
+          />
+        </ButtonRow>
+      }>
+      <ListContent
+        data={ledgerRows}
+        keyExtractor={row => row.entry.id}
+        ItemSeparatorComponent={null}
+        onRefresh={refresh}
+        header={
+          <>
+            {isOffline && <OfflineBanner content="records" />}
+            <BoxOverview item={item} />
+            {ledgerRows.length > 0 && (
+              <SectionHeading
+                title={t('ledger.title')}
+                detail={t('ledger.hint')}
+              />
+            )}
+          </>
+        }
+        renderItem={({item: row, index}) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === ledgerRows.length - 1}>
+            <LedgerEntryRow row={row} purchasedOn={box.purchasedOn} />
+          </CardSegment>
+        )}
+        ListFooterComponent={
+          box.decoded.year === null ? null : (
+            <AppText variant="caption" className="text-center">
+              {t('code.credits')}
+            </AppText>
+          )
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/states/Notice';
+import {SyncMark} from '../../../components/SyncMark';
+import {getShortCigarName} from '../../../domain/humidor/boxNames';
+import type {InventoryItem} from '../../../domain/humidor/stock';
+import {joinDetails} from '../../../i18n/formatting';
+import {BoxCodeCard} from './BoxCodeCard';
+import {PurchaseCard} from './PurchaseCard';
+import {StockCard} from './StockCard';
+
+export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
+  const {t} = useTranslation('humidor');
+  const navigation = useNavigation();
+  const {box, stock, isRecountNeeded} = item;
+  const overline = joinDetails(box.line, box.location);
+  return (
+    <>
+      <View>
+        {overline ? <AppText variant="overline">{overline}</AppText> : null}
+        <AppText variant="display" role="heading">
+          {getShortCigarName(box)}
+        </AppText>
+        <SyncMark collection="boxes" id={box.id} />
+      </View>
+      {isRecountNeeded && (
+        <Notice message={t('stock.recountNeeded')}>
+          <Button
+            isCompact
+            label={t('stockForm.recount.title')}
+            onPress={() =>
+              navigation.navigate('StockForm', {
+                boxId: box.id,
+                operation: 'recount',
+              })
+            }
+          />
+        </Notice>
+      )}
+      <StockCard item={item}>
+        {stock > 0 && (
+          <Button
+            isCompact
+            variant="tonal"
+            icon="edit"
+            label={t('stock.logTasting')}
+            onPress={() => navigation.navigate('TastingForm', {boxId: box.id})}
+          />
+        )}
+      </StockCard>
+      {box.boxCode !== '' && <BoxCodeCard boxCode={box.boxCode} />}
+      <PurchaseCard box={box} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {GuillochePattern} from '../../../components/drawings/GuillochePattern';
+import {HeroCard} from '../../../components/HeroCard';
+import {calculateHumidorTotals} from '../../../domain/humidor/humidorRows';
+import type {InventoryItem} from '../../../domain/humidor/stock';
+import {useToday} from '../../../hooks/app/useClock';
+
+const TOTAL_NAMES = ['cigarCount', 'boxCount', 'readyBoxCount'] as const;
+
+export function HumidorTotalsCard({
+  inventory,
+}: {
+  inventory: InventoryItem[];
+}): ReactNode {
+  const {t} = useTranslation('humidor', {keyPrefix: 'totals'});
+  const totals = calculateHumidorTotals(inventory, useToday());
+  return (
+    <HeroCard
+      className="flex-row flex-wrap gap-y-2"
+      decoration={
+        <View className="absolute inset-y-0 -right-28 justify-center">
+          <GuillochePattern size={250} />
+        </View>
+      }>
+      {TOTAL_NAMES.map(name => (
+        <View key={name} accessible className="min-w-[31%] pr-3">
+          <AppText variant="display">{totals[name]}</AppText>
+          <AppText variant="overline">{t(name, {count: totals[name]})}</AppText>
+        </View>
+      ))}
+    </HeroCard>
+  );
+}

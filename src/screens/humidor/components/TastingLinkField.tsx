@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTastings} from '../../../hooks/diary/useTastings';
+import {formatDate, joinDetails} from '../../../i18n/formatting';
+import {RecordLinkField} from './RecordLinkField';
+
+const OPTION_MAX_COUNT = 30;
+
+interface TastingLinkFieldProps {
+  value: string | null;
+  onChange: (tastingId: string | null) => void;
+}
+
+/** Offers the latest tastings that have no box. */
+export function TastingLinkField(props: TastingLinkFieldProps): ReactNode {
+  const {t} = useTranslation('humidor', {keyPrefix: 'stockForm'});
+  const options = useTastings()
+    .filter(tasting => tasting.boxId === null || tasting.id === props.value)
+    .slice(0, OPTION_MAX_COUNT)
+    .map(({id, cigarName, takenAt, place}) => ({
+      value: id,
+      label: cigarName,
+      description: joinDetails(formatDate(takenAt, 'dayMonthYear'), place),
+    }));
+  return (
+    <RecordLinkField
+      {...props}
+      label={t('tasting')}
+      noLinkLabel={t('noTasting')}
+      options={options}
+    />
+  );
+}
