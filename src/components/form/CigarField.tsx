@@ -1,13 +1,23 @@
-import {useMemo, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {findRecentTastings} from '../../domain/diary/recentValues';
-import {useTastings} from '../../hooks/diary/useTastings';
+import {Keyboard, View} from 'react-native';
+import {getCigarDimensions} from '../../domain/register/cigarDimensions';
+import {
+  findCigarOption,
+  type CigarOption,
+} from '../../domain/register/cigarOptions';
+import {rankSearchMatches} from '../../domain/search';
+import {useCigarOptions} from '../../hooks/register/useCigarOptions';
+import {useRegisterCigar} from '../../hooks/register/useRegisterCigars';
 import {Chip, ChipRow} from '../Chip';
+import {CigarIllustration} from '../drawings/CigarIllustration';
+import {CigarSuggestions} from './CigarSuggestions';
 import {TextField} from './TextField';
 
 const RECENT_CIGAR_COUNT = 6;
+const SUGGESTION_COUNT = 4;
+const DRAWING_WIDTH = 60;
 
 interface CigarValues {
   cigarName: string;
@@ -18,7 +28,10 @@ export interface CigarSelection extends CigarValues {
   vitola: string | null;
 }
 
-/** Edits `cigarName` and `registerCigarId` of the enclosing FormProvider. */
+/**
+ * Edits `cigarName` and `registerCigarId` of the enclosing FormProvider. `onSelect` is called
+ * for a chosen cigar and for each keystroke. A completely typed register name is linked too.
+ */
 export function CigarField({
   onSelect,
 }: {
@@ -26,20 +39,48 @@ export function CigarField({
 }): ReactNode {
   const {t} = useTranslation('diary', {keyPrefix: 'form'});
   const {control, setValue} = useFormContext<CigarValues>();
-  const cigarName = useWatch({control, name: 'cigarName'});
-  const tastings = useTastings();
-  const recentTastings = useMemo(
-    () => findRecentTastings(tastings, 'cigarName', RECENT_CIGAR_COUNT),
-    [tastings],
-  );
+  const [typedName, linkedCigarId] = useWatch({
+    control,
+    name: ['cigarName', 'registerCigarId'],
+  });
+  const linkedCigar = useRegisterCigar(linkedCigarId);
+  const options = useCigarOptions();
+  const [isSearching, setIsSearching] = useState(false);
+  const suggestions = isSearching
+    ? rankSearchMatches(options, typedName).slice(0, SUGGESTION_COUNT)
+    : [];
+  const recentOptions = options
+    .slice(0, RECENT_CIGAR_COUNT)
+    .filter(option => option.isInDiary);
 
-  function selectCigar(selection: CigarSelection): void {
-    setValue('cigarName', selection.cigarName, {
-      shouldDirty: true,
-      shouldValidate: true,
+  function applySelection({
+    cigarName,
+    registerCigarId,
+    vitola,
+  }: CigarSelection): void {
+    setValue('cigarName', cigarName, {shouldDirty: true, shouldValidate: true});
+    setValue('registerCigarId', registerCigarId);
+    onSelect?.({cigarName, registerCigarId, vitola});
+  }
+
+  function applyTypedName(cigarName: string): void {
+    const option = findCigarOption(options, cigarName);
+    applySelection({
+      cigarName,
+      registerCigarId: option?.registerCigarId ?? null,
+      vitola: option?.vitola ?? null,
     });
-    setValue('registerCigarId', selection.registerCigarId);
-    onSelect?.(selection);
+    setIsSearching(cigarName.trim() !== '' && cigarName !== option?.cigarName);
+  }
+
+  function closeSuggestions(): void {
+    setIsSearching(false);
+    Keyboard.dismiss();
+  }
+
+  function selectOption(option: CigarOption): void {
+    applySelection(option);
+    closeSuggestions();
   }
 
   return (
@@ -52,18 +93,35 @@ export function CigarField({
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-        onChangeText={text =>
-          selectCigar({cigarName: text, registerCigarId: null, vitola: null})
+        onChangeText={applyTypedName}
+        onEndEditing={() => setIsSearching(false)}
+        suffix={
+          linkedCigar && (
+            <View className="-ml-2 pr-4">
+              <CigarIllustration
+                width={DRAWING_WIDTH}
+                {...getCigarDimensions(linkedCigar)}
+              />
+            </View>
+          )
         }
       />
-      {recentTastings.length > 0 && (
+      {suggestions.length > 0 && (
+        <CigarSuggestions
+          options={suggestions}
+          typedName={typedName}
+          onSelect={selectOption}
+          onKeepTypedName={closeSuggestions}
+        />
+      )}
+      {suggestions.length === 0 && recentOptions.length > 0 && (
         <ChipRow>
-          {recentTastings.map(tasting => (
+          {recentOptions.map(option => (
             <Chip
-              key={tasting.id}
-              label={tasting.cigarName}
-              isSelected={tasting.cigarName === cigarName}
-              onPress={() => selectCigar(tasting)}
+              key={option.nameKey}
+              label={option.cigarName}
+              isSelected={option.cigarName === typedName}
+              onPress={() => selectOption(option)}
             />
           ))}
         </ChipRow>

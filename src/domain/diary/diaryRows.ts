@@ -20,6 +20,14 @@ function getSearchText(tasting: Tasting): string {
   return searchText;
 }
 
+/** Small enough for one call of indexTastings to fit in a frame. */
+export const INDEX_BATCH_SIZE = 100;
+
+/** Normalizes the text of `tastings` in advance. searchTastings normalizes any that remain. */
+export function indexTastings(tastings: Tasting[]): void {
+  tastings.forEach(getSearchText);
+}
+
 export function sortTastingsNewestFirst(tastings: Tasting[]): Tasting[] {
   return [...tastings].sort((first, second) => second.takenAt - first.takenAt);
 }

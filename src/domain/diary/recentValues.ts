@@ -2,23 +2,23 @@ import type {Tasting} from '../../models/tasting';
 import {normalizeSearchText} from '../search';
 
 /**
- * Returns the latest tasting for each distinct, non-empty value of `field`, up to
+ * Returns the latest spelling of each distinct, non-empty value of `field`, up to
  * `maxCount`. `tastings` must be sorted newest first.
  */
-export function findRecentTastings(
+export function listRecentValues(
   tastings: Tasting[],
-  field: 'cigarName' | 'place' | 'drink',
+  field: 'place' | 'drink',
   maxCount: number,
-): Tasting[] {
-  const tastingsByValue = new Map<string, Tasting>();
-  for (const tasting of tastings) {
-    if (tastingsByValue.size === maxCount) {
+): string[] {
+  const valuesByKey = new Map<string, string>();
+  for (const value of new Set(tastings.map(tasting => tasting[field] ?? ''))) {
+    if (valuesByKey.size === maxCount) {
       break;
     }
-    const value = normalizeSearchText(tasting[field] ?? '');
-    if (value !== '' && !tastingsByValue.has(value)) {
-      tastingsByValue.set(value, tasting);
+    const key = normalizeSearchText(value);
+    if (key !== '' && !valuesByKey.has(key)) {
+      valuesByKey.set(key, value);
     }
   }
-  return Array.from(tastingsByValue.values());
+  return Array.from(valuesByKey.values());
 }

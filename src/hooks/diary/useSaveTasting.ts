@@ -7,7 +7,7 @@ import {useGateways} from '../app/useAppDependencies';
 import {useMemberSession} from '../session/useSession';
 
 export function useSaveTasting(
-  onSaved: () => void,
+  onSaved: () => void | Promise<void>,
 ): Action<[RecordContent<'tastings'>]> {
   const {t} = useTranslation('diary');
   const {records} = useMemberSession();
@@ -17,6 +17,6 @@ export function useSaveTasting(
     await saveTasting(records, tasting);
     haptics.triggerFeedback('success');
     showToast(t('saved'));
-    onSaved();
+    await onSaved();
   });
 }

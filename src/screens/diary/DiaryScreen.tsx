@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   useDeferredValue,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
 import {SearchField} from '../../components/form/SearchField';
+import {IconButton} from '../../components/IconButton';
 import {ListContent} from '../../components/layout/ListContent';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabScreen} from '../../components/layout/TabScreen';
@@ -17,35 +16,21 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {LoadFallback} from '../../components/states/LoadFallback';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {
-  buildDiaryRows,
-  searchTastings,
-  type DiaryRow,
-} from '../../domain/diary/diaryRows';
+import type {DiaryRow} from '../../domain/diary/diaryRows';
+import {useDiaryRows} from '../../hooks/diary/useDiaryRows';
 import {useTastings} from '../../hooks/diary/useTastings';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
 import {formatDate} from '../../i18n/formatting';
 import type {Tasting} from '../../models/tasting';
+import {EntryButtons} from './components/EntryButtons';
 import {TastingCard} from './components/TastingCard';
+import {TastingDraftCards} from './components/TastingDraftCards';
 
 function renderRow({item}: {item: DiaryRow}): ReactElement {
   return item.type === 'month' ? (
     <SectionHeading title={formatDate(item.monthStart, 'monthYear')} />
   ) : (
     <TastingCard tasting={item.tasting} />
-  );
-}
-
-function EntryButtons(): ReactNode {
-  const {t} = useTranslation('diary');
-  const navigation = useNavigation();
-  return (
-    <Button
-      isCompact
-      icon="flash"
-      label={t('quickEntry')}
-      onPress={() => navigation.navigate('QuickEntry')}
-    />
   );
 }
 
@@ -56,6 +41,7 @@ function EmptyDiary(): ReactNode {
     return (
       <ScrollContent>
         <EntryButtons />
+        <TastingDraftCards />
         <LoadFallback state={loadState} subject={t('subject')} />
       </ScrollContent>
     );
@@ -63,6 +49,7 @@ function EmptyDiary(): ReactNode {
   return (
     <ScrollContent onRefresh={loadState.refresh}>
       {loadState.isOffline && <OfflineBanner content="records" />}
+      <TastingDraftCards />
       <EmptyState title={t('empty.title')} message={t('empty.message')}>
         <EntryButtons />
       </EmptyState>
@@ -75,10 +62,7 @@ function TastingList({tastings}: {tastings: Tasting[]}): ReactNode {
   const loadState = useRecordsLoadState();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const rows = useMemo(
-    () => buildDiaryRows(searchTastings(tastings, deferredQuery)),
-    [tastings, deferredQuery],
-  );
+  const rows = useDiaryRows(tastings, deferredQuery);
 
   return (
     <ListContent
@@ -92,6 +76,7 @@ function TastingList({tastings}: {tastings: Tasting[]}): ReactNode {
           {loadState.isOffline && <OfflineBanner content="records" />}
           <SearchField label={t('search')} query={query} onChange={setQuery} />
           <EntryButtons />
+          <TastingDraftCards />
         </>
       }
       ListEmptyComponent={
@@ -103,9 +88,19 @@ function TastingList({tastings}: {tastings: Tasting[]}): ReactNode {
 
 export function DiaryScreen(): ReactNode {
   const {t} = useTranslation('diary');
+  const navigation = useNavigation();
   const tastings = useTastings();
   return (
-    <TabScreen title={t('title')}>
+    <TabScreen
+      title={t('title')}
+      actions={
+        <IconButton
+          icon="chart"
+          variant="tonal"
+          label={t('statistics.title')}
+          onPress={() => navigation.navigate('DiaryStatistics')}
+        />
+      }>
       {tastings.length === 0 ? (
         <EmptyDiary />
       ) : (

@@ -3,13 +3,15 @@ import {useState, type ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {CigarField} from '../../components/form/CigarField';
 import {FormScreen} from '../../components/form/FormScreen';
 import {buildQuickTasting} from '../../domain/diary/quickTasting';
 import {useDiscardGuard} from '../../hooks/app/useDiscardGuard';
 import {useSaveTasting} from '../../hooks/diary/useSaveTasting';
 import {useTastings} from '../../hooks/diary/useTastings';
 import {generateId} from '../../services/ids';
-import {QuickEntryFields} from './components/QuickEntryFields';
+import {RatingFields} from './components/RatingFields';
+import {RecentValueField} from './components/RecentValueField';
 import {quickEntryFormSchema} from './quickEntryForm';
 
 export function QuickEntryScreen(): ReactNode {
@@ -23,7 +25,7 @@ export function QuickEntryScreen(): ReactNode {
     defaultValues: {
       cigarName: '',
       registerCigarId: null,
-      vitola: null,
+      vitola: '',
       place: lastPlace,
       rating: 0,
       line: '',
@@ -48,7 +50,11 @@ export function QuickEntryScreen(): ReactNode {
         />
       }>
       <FormProvider {...form}>
-        <QuickEntryFields />
+        <CigarField
+          onSelect={({vitola}) => form.setValue('vitola', vitola ?? '')}
+        />
+        <RecentValueField name="place" />
+        <RatingFields />
       </FormProvider>
     </FormScreen>
   );

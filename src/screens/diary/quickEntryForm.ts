@@ -10,12 +10,16 @@ import {
   createRequiredTextField,
 } from '../../forms/textFields';
 
+export const nullableShortTextField = createOptionalTextField(
+  SHORT_TEXT_MAX_LENGTH,
+).transform(text => text || null);
+
 export const quickEntryFormSchema = z.object({
   cigarName: createRequiredTextField(SHORT_TEXT_MAX_LENGTH, () =>
     t('diary:form.cigarRequired'),
   ),
   registerCigarId: z.string().nullable(),
-  vitola: z.string().nullable(),
+  vitola: nullableShortTextField,
   place: createOptionalTextField(SHORT_TEXT_MAX_LENGTH),
   rating: z
     .int({error: () => t('diary:form.ratingRequired')})
@@ -24,4 +28,4 @@ export const quickEntryFormSchema = z.object({
   line: createOptionalTextField(TASTING_LINE_MAX_LENGTH),
 });
 
-export type QuickEntryValues = z.infer<typeof quickEntryFormSchema>;
+export type QuickEntryValues = z.input<typeof quickEntryFormSchema>;

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -6,27 +7,50 @@ import {RatingStars} from '../../../components/RatingStars';
 import {SyncMark} from '../../../components/SyncMark';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 import type {Tasting} from '../../../models/tasting';
+import {FlavourBadges} from './FlavourBadges';
 
-export function TastingCard({tasting}: {tasting: Tasting}): ReactNode {
+const MAX_FLAVOUR_COUNT = 4;
+
+interface TastingCardProps {
+  tasting: Tasting;
+  /** In a list of one cigar's tastings, the date replaces the name. */
+  isTitledByDate?: boolean;
+}
+
+export function TastingCard({
+  tasting,
+  isTitledByDate = false,
+}: TastingCardProps): ReactNode {
+  const navigation = useNavigation();
+  const title = isTitledByDate
+    ? formatDate(tasting.takenAt, 'dayMonthYear')
+    : tasting.cigarName;
+  const subtitle = isTitledByDate
+    ? tasting.place
+    : joinDetails(formatDate(tasting.takenAt, 'weekdayDate'), tasting.place);
   return (
-    <Card className="gap-2">
+    <Card
+      onPress={() =>
+        navigation.navigate('TastingDetail', {tastingId: tasting.id})
+      }
+      className="gap-2">
       <View>
         <View className="flex-row gap-3">
           <AppText variant="heading" numberOfLines={2} className="flex-1">
-            {tasting.cigarName}
+            {title}
           </AppText>
           <View className="pt-1.5">
             <RatingStars rating={tasting.rating} />
           </View>
         </View>
-        <AppText variant="caption" numberOfLines={2}>
-          {joinDetails(
-            formatDate(tasting.takenAt, 'weekdayDate'),
-            tasting.place,
-          )}
-        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {tasting.line ? <AppText>{tasting.line}</AppText> : null}
+      <FlavourBadges tags={tasting.flavours} maxCount={MAX_FLAVOUR_COUNT} />
       <SyncMark collection="tastings" id={tasting.id} />
     </Card>
   );

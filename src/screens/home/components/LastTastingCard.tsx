@@ -12,7 +12,8 @@ import {useToday} from '../../../hooks/app/useClock';
 import {useTastings} from '../../../hooks/diary/useTastings';
 import {useRecordsLoadState} from '../../../hooks/records/useSync';
 import {formatRelativeDay, joinDetails} from '../../../i18n/formatting';
-import {useOpenTab} from '../../../navigation/useOpenTab';
+import type {Tasting} from '../../../models/tasting';
+import {TastingDraftCards} from '../../diary/components/TastingDraftCards';
 
 function NoTastingCard(): ReactNode {
   const {t} = useTranslation('home');
@@ -42,17 +43,16 @@ function NoTastingCard(): ReactNode {
   );
 }
 
-export function LastTastingCard(): ReactNode {
+function SavedTastingCard({tasting}: {tasting: Tasting}): ReactNode {
   const {t} = useTranslation('home');
-  const openTab = useOpenTab();
+  const navigation = useNavigation();
   const today = useToday();
-  const [tasting] = useTastings();
-
-  if (!tasting) {
-    return <NoTastingCard />;
-  }
   return (
-    <Card onPress={() => openTab('Diary')} className="gap-1.5">
+    <Card
+      onPress={() =>
+        navigation.navigate('TastingDetail', {tastingId: tasting.id})
+      }
+      className="gap-1.5">
       <View className="flex-row items-center gap-3">
         <AppText variant="overline" className="flex-1">
           {joinDetails(
@@ -74,5 +74,16 @@ export function LastTastingCard(): ReactNode {
       </View>
       <SyncMark collection="tastings" id={tasting.id} />
     </Card>
+  );
+}
+
+/** The latest tasting, below the latest draft if there is one. */
+export function LastTastingCard(): ReactNode {
+  const [tasting] = useTastings();
+  return (
+    <>
+      <TastingDraftCards maxCount={1} />
+      {tasting ? <SavedTastingCard tasting={tasting} /> : <NoTastingCard />}
+    </>
   );
 }

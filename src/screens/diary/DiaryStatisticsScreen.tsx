@@ -1,0 +1,109 @@
+import {parseISO} from 'date-fns/parseISO';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {HeroCard} from '../../components/HeroCard';
+import {ScrollContent} from '../../components/layout/ScrollContent';
+import {StackScreen} from '../../components/layout/StackScreen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {LoadFallback} from '../../components/states/LoadFallback';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {
+  calculateDiaryStatistics,
+  STATISTICS_MIN_TASTING_COUNT,
+  type DiaryStatistics,
+} from '../../domain/diary/statistics';
+import {useToday} from '../../hooks/app/useClock';
+import {useTastings} from '../../hooks/diary/useTastings';
+import {useRecordsLoadState} from '../../hooks/records/useSync';
+import {EntryButtons} from './components/EntryButtons';
+import {MonthlyChartCard} from './components/MonthlyChartCard';
+import {TopCigarsCard} from './components/TopCigarsCard';
+import {TopFlavoursCard} from './components/TopFlavoursCard';
+import {formatAverageRating} from './diaryFormatting';
+
+const SKELETON_HEIGHTS = [102, 220, 300];
+
+function Figure({label, value}: {label: string; value: string}): ReactNode {
+  return (
+    <View accessible>
+      <AppText variant="overline">{label}</AppText>
+      <AppText variant="numeral">{value}</AppText>
+    </View>
+  );
+}
+
+function StatisticsCards({
+  statistics,
+}: {
+  statistics: DiaryStatistics;
+}): ReactNode {
+  const {t} = useTranslation('diary', {keyPrefix: 'statistics'});
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="min-w-[40%] grow">
+          <HeroCard>
+            <Figure
+              label={t('total')}
+              value={t('count', {count: statistics.totalCount})}
+            />
+          </HeroCard>
+        </View>
+        <Card className="min-w-[40%] grow justify-center">
+          <Figure
+            label={t('averageRating')}
+            value={formatAverageRating(statistics.averageRating)}
+          />
+        </Card>
+      </View>
+      <MonthlyChartCard months={statistics.months} />
+      <TopCigarsCard cigars={statistics.topCigars} />
+      <TopFlavoursCard flavours={statistics.topFlavours} />
+    </>
+  );
+}
+
+export function DiaryStatisticsScreen(): ReactNode {
+  const {t} = useTranslation('diary');
+  const loadState = useRecordsLoadState();
+  const tastings = useTastings();
+  const today = useToday();
+  const statistics = useMemo(
+    () => calculateDiaryStatistics(tastings, parseISO(today)),
+    [tastings, today],
+  );
+
+  return (
+    <StackScreen title={t('statistics.title')}>
+      <ScrollContent onRefresh={loadState.refresh}>
+        {statistics && loadState.isOffline && (
+          <OfflineBanner content="records" />
+        )}
+        {statistics ? (
+          <StatisticsCards statistics={statistics} />
+        ) : (
+          <LoadFallback
+            state={loadState}
+            subject={t('subject')}
+            skeletonHeights={SKELETON_HEIGHTS}
+          />
+        )}
+        {!statistics && loadState.status === 'ready' && (
+          <EmptyState
+            icon="chart"
+            title={t('statistics.thresholdTitle', {
+              minCount: STATISTICS_MIN_TASTING_COUNT,
+            })}
+            message={t('statistics.thresholdMessage', {
+              count: STATISTICS_MIN_TASTING_COUNT - tastings.length,
+            })}>
+            <EntryButtons />
+          </EmptyState>
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Card} from '../../../components/Card';
+import {FactRow} from '../../../components/FactRow';
+import {SCORE_NAMES, type Scores} from '../../../domain/diary/scores';
+import {formatDate, joinDetails} from '../../../i18n/formatting';
+import type {Tasting} from '../../../models/tasting';
+
+export function ScoresCard({scores}: {scores: Scores}): ReactNode {
+  const {t} = useTranslation('diary', {keyPrefix: 'scores'});
+  return (
+    <Card className="flex-row flex-wrap gap-3">
+      {SCORE_NAMES.map(scoreName => (
+        <View
+          key={scoreName}
+          accessible
+          aria-label={joinDetails(
+            t(scoreName),
+            t('value', {score: scores[scoreName]}),
+          )}
+          className="grow items-center">
+          <AppText variant="title">{scores[scoreName]}</AppText>
+          <AppText variant="caption">{t(scoreName)}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function TastingFactsCard({tasting}: {tasting: Tasting}): ReactNode {
+  const {t} = useTranslation('diary');
+  const {takenAt, durationMin, vitola, drink} = tasting;
+  const facts = [
+    {label: t('form.time'), value: formatDate(takenAt, 'time')},
+    {
+      label: t('detail.duration'),
+      value: durationMin ? t('detail.minutes', {minutes: durationMin}) : '',
+    },
+    {label: t('form.vitola'), value: vitola ?? ''},
+    {label: t('form.drink'), value: drink ?? ''},
+  ];
+  return (
+    <Card>
+      <FactRow facts={facts.filter(fact => fact.value !== '')} />
+    </Card>
+  );
+}

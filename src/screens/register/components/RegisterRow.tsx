@@ -1,0 +1,104 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Divider} from '../../../components/Divider';
+import {CigarIllustration} from '../../../components/drawings/CigarIllustration';
+import {Icon} from '../../../components/Icon';
+import {
+  getCigarDimensions,
+  scaleCigarLength,
+} from '../../../domain/register/cigarDimensions';
+import {MARK_NAMES} from '../../../domain/register/marks';
+import type {RegisterEntry} from '../../../domain/register/registerIndex';
+import {useCardContentWidth} from '../../../hooks/app/useCardContentWidth';
+import {joinDetails} from '../../../i18n/formatting';
+import type {CigarMark} from '../../../models/cigarMark';
+import {strengthSchema, type Strength} from '../../../models/registerCigar';
+import {MARK_ICONS} from '../markIcons';
+
+const STRENGTH_BAR_HEIGHTS = [8, 12, 16];
+const STRENGTH_COLUMN_WIDTH = 36;
+
+function StrengthBars({strength}: {strength: Strength}): ReactNode {
+  const strengthIndex = strengthSchema.options.indexOf(strength);
+  return (
+    <View className="flex-row items-end gap-[3px]">
+      {STRENGTH_BAR_HEIGHTS.map((height, index) => (
+        <View
+          key={height}
+          className={`w-[5px] rounded-full ${index <= strengthIndex ? 'bg-primary' : 'bg-border'}`}
+          style={{height}}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RegisterRowProps {
+  entry: RegisterEntry;
+  mark: CigarMark | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Consecutive rows form one card. All cigars are drawn to the same scale. */
+export function RegisterRow({
+  entry: {cigar, fullName},
+  mark,
+  isFirst,
+  isLast,
+}: RegisterRowProps): ReactNode {
+  const {t} = useTranslation('register');
+  const navigation = useNavigation();
+  const maxDrawingWidth = useCardContentWidth() - STRENGTH_COLUMN_WIDTH;
+  const markNames = MARK_NAMES.filter(markName => mark?.[markName]);
+  const sizeText = joinDetails(
+    cigar.vitola,
+    t('size', {lengthMm: cigar.lengthMm, ringGauge: cigar.ringGauge}),
+  );
+
+  return (
+    <View
+      className={`bg-surface px-4 ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
+      <Pressable
+        role="button"
+        aria-label={joinDetails(
+          fullName,
+          sizeText,
+          t('strengthSummary', {strength: t(`strengths.${cigar.strength}`)}),
+          ...markNames.map(markName => t(`marks.${markName}`)),
+        )}
+        onPress={() =>
+          navigation.navigate('RegisterCigar', {cigarId: cigar.id})
+        }
+        className="py-3.5 active:opacity-60">
+        <View className="flex-row gap-3">
+          <AppText variant="heading" numberOfLines={2} className="flex-1">
+            {fullName}
+          </AppText>
+          <View className="flex-row gap-1 pt-1">
+            {markNames.map(markName => (
+              <Icon
+                key={markName}
+                name={MARK_ICONS[markName]}
+                size={18}
+                isFilled
+              />
+            ))}
+          </View>
+        </View>
+        <AppText variant="caption">{sizeText}</AppText>
+        <View className="flex-row items-center justify-between pt-2">
+          <CigarIllustration
+            width={scaleCigarLength(cigar.lengthMm, maxDrawingWidth)}
+            {...getCigarDimensions(cigar)}
+          />
+          <StrengthBars strength={cigar.strength} />
+        </View>
+      </Pressable>
+      {!isLast && <Divider />}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {IconButton} from '../../../components/IconButton';
+import {ListRow} from '../../../components/ListRow';
+import {Sheet} from '../../../components/overlays/Sheet';
+
+/** Opens the credits for the register's data. */
+export function SourcesButton(): ReactNode {
+  const {t} = useTranslation(['register', 'common']);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon="info"
+        label={t('sources.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={t('sources.title')}
+        onClose={() => setIsOpen(false)}>
+        <AppText color="textSecondary">{t('sources.introduction')}</AppText>
+        <View>
+          {t('sources.credits', {returnObjects: true}).map(
+            ({name, contribution}) => (
+              <ListRow key={name} label={name} description={contribution} />
+            ),
+          )}
+        </View>
+        <Button
+          variant="tonal"
+          label={t('common:actions.done')}
+          onPress={() => setIsOpen(false)}
+        />
+      </Sheet>
+    </>
+  );
+}
