@@ -1,25 +1,69 @@
+import {writeFileSync} from 'node:fs';
 import {SEED_LOGINS} from '../../dev/seed/logins';
+import {buildTasting} from '../../dev/testing/builders';
+import {buildFullTasting} from '../../dev/testing/diaryBuilders';
+import {FLAVOUR_TAGS} from '../../src/domain/diary/flavours';
 import {
   findField,
   findText,
   goOffline,
   openTab,
   pressButton,
+  pressSheetButton,
   saveQuickEntry,
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {openTestDiary, setScore, shareCardImage} from '../support/diaryActions';
 import {test} from '../support/test';
 
-test('diary and quick entry', async ({page}) => {
+const LONG_NAME =
+  'San Cristóbal de La Habana Edición Conmemorativa del Quinto Centenario Gran Reserva Cosecha 2014 Humidor Número 1519 XXL';
+const LONG_LINE =
+  'Warm honey and cedar at the window while the rain came down on the square, and nobody at the table said a word until it had burned to a nub.';
+
+async function scrollToText(page, text) {
+  await findText(page, text).evaluate(element => element.scrollIntoView());
+}
+
+async function captureShareCard(page, name) {
+  await pressButton(page, 'Share card');
+  await captureScreen(page, name);
+  writeFileSync(
+    `build/screenshots/${name}-image.png`,
+    await shareCardImage(page),
+  );
+  await pressButton(page, 'Back');
+}
+
+test('diary, detail and statistics', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
   await openTab(page, 'Diary');
   await page.getByRole('searchbox').waitFor();
   await captureScreen(page, 'diary');
+  await page
+    .getByRole('button', {name: /^Cohiba Siglo VI/})
+    .first()
+    .click();
+  await findText(page, 'See it in the register').waitFor();
+  await captureScreen(page, 'tasting-detail');
+  await captureShareCard(page, 'share-card');
+  await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('davidoff');
   await captureScreen(page, 'diary-no-results');
+  await pressButton(page, 'Diary in numbers');
+  await captureScreen(page, 'statistics');
+  await scrollToText(page, 'Most-used flavours');
+  await captureScreen(page, 'statistics-scrolled');
+});
+
+test('quick entry', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
   await pressButton(page, 'Quick entry');
-  await page.getByRole('radio', {name: 'Cohiba Siglo VI'}).click();
+  await findField(page, 'Cigar').fill('partag');
+  await findText(page, 'Partagás 8-9-8').waitFor();
+  await captureScreen(page, 'cigar-picker');
+  await pressButton(page, 'Partagás Serie D No. 4');
   await page.getByRole('radio', {name: '4 stars'}).click();
   await findField(page, 'One line').fill(
     'Pepper up front, then leather and rain.',
@@ -30,12 +74,71 @@ test('diary and quick entry', async ({page}) => {
   await captureScreen(page, 'quick-entry-discard');
 });
 
+test('full tasting', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await pressButton(page, /^Last tasting/);
+  await pressButton(page, 'Edit');
+  await findField(page, 'Vitola').waitFor();
+  await captureScreen(page, 'tasting-form');
+  await page.getByRole('radio', {name: 'Sweet'}).click();
+  await scrollToText(page, 'Flavours');
+  await captureScreen(page, 'tasting-form-flavours');
+  await scrollToText(page, 'The verdict');
+  await captureScreen(page, 'tasting-form-scores');
+});
+
+test('draft and invalid tasting', async ({page}) => {
+  await openTestDiary(page, [buildFullTasting()]);
+  await pressButton(page, 'Full tasting');
+  await pressButton(page, /^Date:/);
+  await findField(page, 'Picker value').fill('2099-01-01');
+  await pressSheetButton(page, 'Done');
+  await setScore(page, 'Draw', 7);
+  await findField(page, 'Duration in minutes').fill('900');
+  await pressButton(page, 'Save');
+  await findText(page, 'Name the cigar.').waitFor();
+  await captureScreen(page, 'tasting-form-invalid');
+  await scrollToText(page, 'The verdict');
+  await captureScreen(page, 'tasting-form-invalid-scores');
+  await findField(page, 'Cigar').fill('Trinidad Fundadores');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'diary-draft');
+  await pressButton(page, /^Tasting in progress/);
+  await pressButton(page, 'Discard draft');
+  await findText(page, 'Keep editing').waitFor();
+  await captureScreen(page, 'tasting-form-discard');
+});
+
+test('longest and shortest tastings', async ({page}) => {
+  await openTestDiary(page, [
+    buildFullTasting({
+      cigarName: LONG_NAME,
+      line: LONG_LINE,
+      flavours: FLAVOUR_TAGS,
+    }),
+    buildTasting({cigarName: 'Farm roll', place: '', takenAt: Date.now()}),
+  ]);
+  await page.getByRole('searchbox').waitFor();
+  await captureScreen(page, 'diary-long');
+  await pressButton(page, /^Farm roll/);
+  await captureScreen(page, 'tasting-detail-quick');
+  await captureShareCard(page, 'share-card-minimal');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^San Cristóbal/);
+  await captureScreen(page, 'tasting-detail-long');
+  await captureShareCard(page, 'share-card-long');
+  await pressButton(page, 'Delete tasting');
+  await findText(page, 'Cancel').waitFor();
+  await captureScreen(page, 'tasting-delete');
+});
+
 test('empty diary', async ({page}) => {
-  await signIn(page, SEED_LOGINS.newMember);
-  await openTab(page, 'Diary');
+  await openTestDiary(page);
   await findText(page, 'Log your first tasting').waitFor();
   await goOffline(page);
   await captureScreen(page, 'diary-empty-offline');
   await saveQuickEntry(page, 'Ramón Allones Specially Selected');
   await captureScreen(page, 'diary-pending');
+  await pressButton(page, 'Diary in numbers');
+  await captureScreen(page, 'statistics-threshold');
 });

@@ -10,6 +10,8 @@ interface ChipProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox' | 'button';
   trailingIcon?: IconName;
+  /** For a button that shows and hides a panel. */
+  isExpanded?: boolean;
 }
 
 /** A 36 pt pill inside a 44 pt touch target. */
@@ -19,6 +21,7 @@ export function Chip({
   onPress,
   role = 'radio',
   trailingIcon,
+  isExpanded,
 }: ChipProps): ReactNode {
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   return (
@@ -26,6 +29,7 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       className="min-h-touch min-w-touch max-w-64 justify-center active:opacity-60">
       <View
