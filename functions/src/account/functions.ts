@@ -1,1 +1,5 @@
+export {deleteAccount} from './deleteAccount';
+export {exportMemberData} from './exportMemberData';
+export {listDeletedAccounts} from './listDeletedAccounts';
+export {sweepAccountDeletions} from './sweepAccountDeletions';
 export {verifyMembership} from './verifyMembership';
