@@ -8,7 +8,10 @@ import {
   createFakeNetworkGateway,
   type FakeNetworkGateway,
 } from './fakeNetworkGateway';
-import {createFakeSecureStorageGateway} from './fakeSecureStorageGateway';
+import {
+  createFakeSecureStorageGateway,
+  type FakeSecureStorageGateway,
+} from './fakeSecureStorageGateway';
 import {
   createFakeBackgroundFetchGateway,
   type FakeBackgroundFetchGateway,
@@ -54,12 +57,14 @@ export interface FakeGateways extends Gateways {
   haptics: FakeHapticsGateway;
   links: FakeLinkGateway;
   network: FakeNetworkGateway;
+  secureStorage: FakeSecureStorageGateway;
 }
 
 export function createFakeGateways(deviceStorage: DeviceStorage): FakeGateways {
+  const biometrics = createFakeBiometricsGateway(deviceStorage);
   return {
     backgroundFetch: createFakeBackgroundFetchGateway(deviceStorage),
-    biometrics: createFakeBiometricsGateway(deviceStorage),
+    biometrics,
     brightness: createFakeBrightnessGateway(deviceStorage),
     calendar: createFakeCalendarGateway(deviceStorage),
     notifications: createFakeNotificationGateway(deviceStorage),
@@ -69,7 +74,7 @@ export function createFakeGateways(deviceStorage: DeviceStorage): FakeGateways {
     haptics: createFakeHapticsGateway(),
     links: createFakeLinkGateway(),
     network: createFakeNetworkGateway(deviceStorage),
-    secureStorage: createFakeSecureStorageGateway(deviceStorage),
+    secureStorage: createFakeSecureStorageGateway(deviceStorage, biometrics),
     DateTimePicker: FakeDateTimePicker,
     MapView: PreviewMapView,
   };

@@ -27,6 +27,10 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   const recordServer = createMemoryRecordServer();
   const documentsByCollection = {...documents};
   const documentListeners = new Set<() => void>();
+  const handlers = {
+    listDeletedAccounts: () => ({deletedIds: []}),
+    ...functions,
+  };
   let preferences = member;
 
   function assertReachable() {
@@ -66,7 +70,7 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   jest
     .mocked(callFunction)
     .mockImplementation(async (_firebase, contract, input) =>
-      functions[contract.name](input),
+      handlers[contract.name](input),
     );
   jest.mocked(fetchDocuments).mockImplementation(async (_firestore, source) => {
     assertReachable();

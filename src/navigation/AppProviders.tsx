@@ -11,6 +11,7 @@ import {ToastHost} from '../components/overlays/ToastHost';
 import {ThemeScope} from '../components/ThemeScope';
 import {AppDependenciesContext} from '../hooks/app/useAppDependencies';
 import {useDeviceStateBinding} from '../hooks/app/useDeviceStateBinding';
+import {useLockBinding} from '../hooks/session/useLock';
 import {SessionStoreContext} from '../hooks/session/useSession';
 import type {AppDependencies} from '../store/appDependencies';
 import type {SessionState} from '../store/sessionStore';
@@ -28,6 +29,7 @@ export function AppProviders({
 }: AppProvidersProps): ReactNode {
   const isDark = useColorScheme() === 'dark';
   useDeviceStateBinding(dependencies);
+  useLockBinding(sessionStore);
   return (
     <AppDependenciesContext value={dependencies}>
       <SessionStoreContext value={sessionStore}>

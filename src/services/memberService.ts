@@ -15,6 +15,8 @@ export interface MemberObserver {
   onChange: (member: Member) => void;
   onSuspended: () => void;
   onDeleted: () => void;
+  /** Not proof of an account deletion: staff may have removed the document by mistake. */
+  onMissing: () => void;
 }
 
 export function watchMember(
@@ -23,7 +25,11 @@ export function watchMember(
   observer: MemberObserver,
 ): () => void {
   function handleFields(fields: Record<string, unknown> | undefined): void {
-    if (!fields || fields.status === 'deleted') {
+    if (!fields) {
+      observer.onMissing();
+      return;
+    }
+    if (fields.status === 'deleted') {
       observer.onDeleted();
       return;
     }

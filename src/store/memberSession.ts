@@ -4,19 +4,23 @@ import {hasErrorCode} from '../models/appError';
 import type {Member} from '../models/member';
 import {callFunction} from '../services/callableService';
 import {assertOnline} from '../services/connectivity';
-import {prepareInstallation} from '../services/installationService';
+import {
+  prepareInstallation,
+  registerLocalMember,
+} from '../services/installationService';
 import type {MemberClient} from '../services/memberClient';
+import {MEMBERSHIP_ERROR_CODES} from '../services/signInService';
 import {openMemberStorage} from '../services/storage/databases';
 import {createFirestoreRecordServer} from '../services/sync/firestoreRecordServer';
 import {RecordRepository} from '../services/sync/RecordRepository';
 import type {AppDependencies} from './appDependencies';
+import {openLockStore, type LockStore} from './lockStore';
 import {createRecordStore, type RecordState} from './recordStore';
 import {createSyncStore, type SyncStatus} from './syncStore';
 
 const CONTENT_STALE_TIME_MS = 60_000;
 const ACCESS_ERROR_CODES = [
-  'accountSuspended',
-  'accountDeleted',
+  ...MEMBERSHIP_ERROR_CODES,
   'sessionExpired',
 ] as const;
 
@@ -28,7 +32,19 @@ export interface MemberSession extends MemberClient {
   memberStore: StoreApi<Member>;
   recordStore: StoreApi<RecordState>;
   syncStore: StoreApi<SyncStatus>;
+  lockStore: LockStore;
   queryClient: QueryClient;
+  /** False once this session has been signed out. */
+  isCurrent: () => boolean;
+  /** Ends this session only, so that a late response cannot sign out the next member. */
+  signOut: (reason: SignOutReason) => Promise<void>;
+}
+
+interface SessionOptions {
+  /** True if the session is opened at launch, without authentication. */
+  isRestored: boolean;
+  getCurrentSession: () => MemberSession | null;
+  signOut: (reason: SignOutReason) => Promise<void>;
 }
 
 function createQueryClient(): QueryClient {
@@ -48,12 +64,13 @@ function createQueryClient(): QueryClient {
 export async function openMemberSession(
   {firebase, gateways}: AppDependencies,
   member: Member,
-  signOut: (reason: SignOutReason) => Promise<void>,
+  {isRestored, getCurrentSession, signOut}: SessionOptions,
 ): Promise<MemberSession> {
   const installationId = await prepareInstallation(gateways.secureStorage);
+  await registerLocalMember(member.id);
   const storage = await openMemberStorage(member.id);
   const records = await RecordRepository.open(storage);
-  return {
+  const session: MemberSession = {
     memberId: member.id,
     installationId,
     firestore: firebase.firestore,
@@ -66,7 +83,14 @@ export async function openMemberSession(
       createFirestoreRecordServer(firebase.firestore, member.id),
       await records.readLastSyncedAt(),
     ),
+    lockStore: await openLockStore(storage, isRestored),
     queryClient: createQueryClient(),
+    isCurrent: () => getCurrentSession() === session,
+    async signOut(reason) {
+      if (session.isCurrent()) {
+        await signOut(reason);
+      }
+    },
     async callFunction(contract, input, timeoutMs) {
       assertOnline(contract.name);
       try {
@@ -76,12 +100,13 @@ export async function openMemberSession(
           hasErrorCode(error, code),
         );
         if (reason) {
-          await signOut(reason);
+          await session.signOut(reason);
         }
         throw error;
       }
     },
   };
+  return session;
 }
 
 /** Stops all activity of `session` and leaves its stored data unchanged. */
@@ -89,15 +114,4 @@ export function stopMemberSession(session: MemberSession): void {
   session.syncStore.getState().stopSync();
   session.storage.close();
   session.queryClient.clear();
-}
-
-/** Unsynced records, drafts and settings stay, unless the account was deleted. */
-export async function removeSessionData(
-  session: MemberSession,
-  reason: SignOutReason,
-): Promise<void> {
-  await session.records.removeSyncedRecords();
-  await session.storage.removeByPrefix(
-    reason === 'accountDeleted' ? '' : 'cache/',
-  );
 }

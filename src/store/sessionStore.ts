@@ -1,28 +1,33 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {buildLoginEmail} from '../domain/username';
 import type {Member} from '../models/member';
-import {signInMember, signOutUser, watchUserId} from '../services/authService';
+import {eraseDeletedLocalMembers} from '../services/accountDeletionService';
+import {signOutUser, watchUserId} from '../services/authService';
 import {prepareInstallation} from '../services/installationService';
 import {logWarning} from '../services/logger';
 import {watchMember} from '../services/memberService';
 import {
+  signInWithCredentials,
+  signInWithSavedCredentials,
+} from '../services/signInService';
+import {
   readStoredMember,
-  removeStoredMember,
   writeStoredMember,
 } from '../services/storedMemberService';
 import type {AppDependencies} from './appDependencies';
+import {prepareBiometricSignIn} from './biometricSettings';
 import {
   openMemberSession,
-  removeSessionData,
   stopMemberSession,
   type MemberSession,
   type SignOutReason,
 } from './memberSession';
+import {removeSessionData} from './sessionCleanup';
 
 export type SessionPhase =
   | {status: 'loading'}
   | {status: 'failed'; error: unknown}
-  | {status: 'signedOut'; reason: SignOutReason | null}
+  | {status: 'signedOut'; reason: SignOutReason | null; memberId?: string}
   | {status: 'signedIn'; session: MemberSession};
 
 export interface SessionState {
@@ -32,14 +37,17 @@ export interface SessionState {
   /** Stops listeners and timers without signing out. */
   stopSession: () => void;
   signIn: (username: string, password: string) => Promise<void>;
+  signInWithBiometrics: () => Promise<void>;
   signOut: (reason: SignOutReason) => Promise<void>;
+  /** Erases what signed-out members left on this phone, if their accounts have been deleted. */
+  eraseDeletedAccounts: () => Promise<void>;
 }
 
 export function createSessionStore(
   dependencies: AppDependencies,
 ): StoreApi<SessionState> {
-  const {config, firebase} = dependencies;
-  const {secureStorage} = dependencies.gateways;
+  const {config, firebase, gateways} = dependencies;
+  const {secureStorage} = gateways;
   let subscriptions: (() => void)[] = [];
 
   const store = createStore<SessionState>(() => ({
@@ -47,21 +55,28 @@ export function createSessionStore(
     restoreSession,
     stopSession,
     signIn,
+    signInWithBiometrics,
     signOut,
+    eraseDeletedAccounts,
   }));
 
-  async function startSession(member: Member): Promise<void> {
-    const session = await openMemberSession(dependencies, member, signOut);
+  function getCurrentSession(): MemberSession | null {
+    const {phase} = store.getState();
+    return phase.status === 'signedIn' ? phase.session : null;
+  }
+
+  function startSession(session: MemberSession): void {
     store.setState({phase: {status: 'signedIn', session}});
     subscriptions = [
       watchUserId(firebase, userId => {
-        if (userId !== member.id) {
-          signOut('sessionExpired');
+        if (userId !== session.memberId) {
+          session.signOut('sessionExpired');
         }
       }),
-      watchMember(firebase, member.id, {
-        onSuspended: () => signOut('accountSuspended'),
-        onDeleted: () => signOut('accountDeleted'),
+      watchMember(firebase, session.memberId, {
+        onSuspended: () => session.signOut('accountSuspended'),
+        onDeleted: () => session.signOut('accountDeleted'),
+        onMissing: () => session.signOut('notMember'),
         onChange: updatedMember => {
           session.memberStore.setState(updatedMember);
           writeStoredMember(secureStorage, updatedMember).catch(error =>
@@ -73,21 +88,29 @@ export function createSessionStore(
   }
 
   function stopSession(): void {
-    const {phase} = store.getState();
+    const session = getCurrentSession();
     subscriptions.forEach(unsubscribe => unsubscribe());
     subscriptions = [];
-    if (phase.status === 'signedIn') {
-      stopMemberSession(phase.session);
+    if (session) {
+      stopMemberSession(session);
     }
   }
 
   async function restoreSession(): Promise<void> {
     store.setState({phase: {status: 'loading'}});
+    // A terminated process can leave an export in the cache directory.
+    gateways.share.removeTemporaryFiles();
     try {
       await prepareInstallation(secureStorage);
       const member = await readStoredMember(secureStorage);
       if (member) {
-        await startSession(member);
+        startSession(
+          await openMemberSession(dependencies, member, {
+            isRestored: true,
+            getCurrentSession,
+            signOut,
+          }),
+        );
         return;
       }
       // Auth may hold a user from an earlier installation or an interrupted sign-in.
@@ -101,35 +124,58 @@ export function createSessionStore(
     }
   }
 
-  async function signIn(username: string, password: string): Promise<void> {
-    const member = await signInMember(
-      firebase,
-      buildLoginEmail(username, config.loginEmailDomain),
-      password,
-    );
+  async function openNewSession(member: Member): Promise<MemberSession> {
     await writeStoredMember(secureStorage, member);
-    await startSession(member);
+    return openMemberSession(dependencies, member, {
+      isRestored: false,
+      getCurrentSession,
+      signOut,
+    });
+  }
+
+  async function signIn(username: string, password: string): Promise<void> {
+    const credentials = {
+      email: buildLoginEmail(username, config.loginEmailDomain),
+      password,
+    };
+    const session = await openNewSession(
+      await signInWithCredentials(firebase, secureStorage, credentials),
+    );
+    await prepareBiometricSignIn(gateways, session, credentials);
+    startSession(session);
+  }
+
+  async function signInWithBiometrics(): Promise<void> {
+    const member = await signInWithSavedCredentials(firebase, secureStorage);
+    startSession(await openNewSession(member));
   }
 
   async function signOut(reason: SignOutReason): Promise<void> {
-    const {phase} = store.getState();
-    if (phase.status !== 'signedIn') {
+    const session = getCurrentSession();
+    if (!session) {
       return;
     }
     stopSession();
     store.setState({phase: {status: 'loading'}});
-    const steps = [
-      removeStoredMember(secureStorage),
-      removeSessionData(phase.session, reason),
-      signOutUser(firebase),
-    ];
-    // One failed step must not leave the member signed in.
-    await Promise.all(
-      steps.map(step =>
-        step.catch(error => logWarning('A sign-out step failed', error)),
-      ),
+    await removeSessionData(dependencies, session, reason);
+    store.setState({
+      phase: {status: 'signedOut', reason, memberId: session.memberId},
+    });
+  }
+
+  async function eraseDeletedAccounts(): Promise<void> {
+    const erasedIds = await eraseDeletedLocalMembers(
+      firebase,
+      secureStorage,
+      getCurrentSession()?.memberId ?? null,
     );
-    store.setState({phase: {status: 'signedOut', reason}});
+    const {phase} = store.getState();
+    if (
+      phase.status === 'signedOut' &&
+      erasedIds.some(id => id === phase.memberId)
+    ) {
+      store.setState({phase: {status: 'signedOut', reason: 'accountDeleted'}});
+    }
   }
 
   return store;

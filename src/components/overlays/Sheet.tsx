@@ -6,9 +6,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, useWindowDimensions} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_MARGIN} from '../../constants/theme';
+import {useBackPress} from '../../hooks/app/useBackPress';
 import {useTheme} from '../../hooks/app/useTheme';
 import {AppText} from '../AppText';
 import {ThemeScope} from '../ThemeScope';
@@ -60,19 +61,7 @@ export function Sheet({
     isPresentedRef.current = isOpen;
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackPress(onClose, isOpen);
 
   function handleDismiss(): void {
     // dismiss() on a modal that dismissed itself would block its next present().

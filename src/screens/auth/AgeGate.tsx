@@ -2,12 +2,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import * as z from 'zod';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {BrandScreen} from '../../components/layout/BrandScreen';
 import {useAction} from '../../hooks/app/useAction';
 import {useSessionState} from '../../hooks/session/useSession';
 import {useStoredValue} from '../../hooks/session/useStoredValue';
+import {PanelHeading} from './components/PanelHeading';
 
 /** Shows `children` once the member has confirmed their age on this phone. */
 export function AgeGate({children}: {children: ReactNode}): ReactNode {
@@ -28,12 +28,7 @@ export function AgeGate({children}: {children: ReactNode}): ReactNode {
   }
   return (
     <BrandScreen>
-      <View className="gap-1">
-        <AppText variant="title" role="heading">
-          {t('title')}
-        </AppText>
-        <AppText color="textSecondary">{t('message')}</AppText>
-      </View>
+      <PanelHeading title={t('title')} message={t('message')} />
       <View className="gap-3 pt-2">
         <Button
           label={t('confirm')}

@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {t as translate} from 'i18next';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,19 +11,15 @@ import {BrandScreen} from '../../components/layout/BrandScreen';
 import {Notice} from '../../components/states/Notice';
 import {useAction} from '../../hooks/app/useAction';
 import {useAppDependencies} from '../../hooks/app/useAppDependencies';
+import {useHasSavedCredentials} from '../../hooks/session/useHasSavedCredentials';
 import {useSessionState} from '../../hooks/session/useSession';
-import {describeError} from '../../i18n/errorMessages';
 import type {SignOutReason} from '../../store/memberSession';
+import {
+  describeAuthenticationError,
+  describeSignOut,
+} from './authenticationMessages';
+import {BiometricSignIn} from './components/BiometricSignIn';
 import {signInFormSchema, type SignInValues} from './signInForm';
-
-function describeSignOut(reason: SignOutReason | null): string | null {
-  if (reason === null || reason === 'requested') {
-    return null;
-  }
-  return reason === 'ageDeclined'
-    ? translate('auth:age.declined')
-    : translate(`errors:${reason}`);
-}
 
 export function SignInScreen({
   signOutReason,
@@ -33,24 +28,38 @@ export function SignInScreen({
 }): ReactNode {
   const {t} = useTranslation('auth', {keyPrefix: 'signIn'});
   const {config, gateways} = useAppDependencies();
-  const {signIn} = useSessionState();
-  const [notice, setNotice] = useState(() => describeSignOut(signOutReason));
+  const {signIn, signInWithBiometrics} = useSessionState();
+  const [lastAttempt, setLastAttempt] = useState<{notice: string | null}>();
+  const notice = lastAttempt
+    ? lastAttempt.notice
+    : describeSignOut(signOutReason);
   const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(signInFormSchema),
     defaultValues: {username: '', password: ''},
   });
 
-  const signInAction = useAction(
-    ({username, password}: SignInValues) => {
-      setNotice(null);
-      return signIn(username, password);
-    },
-    error => setNotice(describeError(error)),
-  );
+  function showFailure(error: unknown): void {
+    setLastAttempt({notice: describeAuthenticationError(error)});
+  }
+
+  const signInAction = useAction(({username, password}: SignInValues) => {
+    setLastAttempt({notice: null});
+    return signIn(username, password);
+  }, showFailure);
+  const biometricAction = useAction(() => {
+    setLastAttempt({notice: null});
+    return signInWithBiometrics();
+  }, showFailure);
+  const isSigningIn = signInAction.isRunning || biometricAction.isRunning;
+  const hasSavedCredentials = useHasSavedCredentials(isSigningIn);
   const applyAction = useAction(() =>
     gateways.links.openUrl(config.membershipApplicationUrl),
   );
-  const submitForm = handleSubmit(values => signInAction.run(values));
+  const submitForm = handleSubmit(async values => {
+    if (!isSigningIn) {
+      await signInAction.run(values);
+    }
+  });
 
   return (
     <BrandScreen>
@@ -60,6 +69,13 @@ export function SignInScreen({
         </AppText>
         <AppText variant="caption">{t('subtitle')}</AppText>
       </View>
+      {hasSavedCredentials && (
+        <BiometricSignIn
+          onPress={biometricAction.run}
+          isBusy={biometricAction.isRunning}
+          isDisabled={signInAction.isRunning}
+        />
+      )}
       <TextField
         control={control}
         name="username"
