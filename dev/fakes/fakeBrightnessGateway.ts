@@ -1,10 +1,18 @@
 import type {BrightnessGateway} from '../../src/gateways/BrightnessGateway';
-import type {DeviceStorage} from './fakeState';
 
-export type FakeBrightnessGateway = BrightnessGateway;
+export interface FakeBrightnessGateway extends BrightnessGateway {
+  isMaximized: boolean;
+}
 
-export function createFakeBrightnessGateway(
-  deviceStorage: DeviceStorage,
-): FakeBrightnessGateway {
-  return {deviceStorage};
+export function createFakeBrightnessGateway(): FakeBrightnessGateway {
+  const gateway: FakeBrightnessGateway = {
+    isMaximized: false,
+    async maximizeBrightness() {
+      gateway.isMaximized = true;
+    },
+    async restoreBrightness() {
+      gateway.isMaximized = false;
+    },
+  };
+  return gateway;
 }

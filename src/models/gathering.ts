@@ -1,10 +1,15 @@
 import * as z from 'zod';
+import {
+  consoleNumberSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from './consoleFields';
 import type {DocumentSource} from './documentSource';
 import {contentInstantSchema, idSchema} from './fields';
 
 const agendaItemSchema = z.object({
   id: z.coerce.string().default(''),
-  title: z.string().trim().min(1),
+  title: requiredTextSchema,
   startsAt: contentInstantSchema,
   endsAt: contentInstantSchema,
 });
@@ -25,13 +30,16 @@ function normalizeAgenda(items: AgendaItem[]): AgendaItem[] {
 export const gatheringSchema = z
   .object({
     id: idSchema,
-    title: z.string().trim().min(1),
+    title: requiredTextSchema,
     startsAt: contentInstantSchema,
     endsAt: contentInstantSchema,
-    venue: z.string().trim().default(''),
-    dressCode: z.string().trim().default(''),
-    capacity: z.int().min(0),
-    agenda: z.array(agendaItemSchema).transform(normalizeAgenda).default([]),
+    venue: optionalTextSchema,
+    dressCode: optionalTextSchema,
+    capacity: consoleNumberSchema.pipe(z.int().min(0)),
+    agenda: z
+      .array(agendaItemSchema)
+      .nullish()
+      .transform(items => normalizeAgenda(items ?? [])),
     status: z
       .string()
       .trim()

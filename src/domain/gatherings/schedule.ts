@@ -1,6 +1,12 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import type {Gathering} from '../../models/gathering';
 
 export type ClosureReason = 'gatheringCancelled' | 'gatheringEnded';
+
+/** An evening that only runs past midnight is not multi-day. */
+export function isMultiDay({startsAt, endsAt}: Gathering): boolean {
+  return endsAt - startsAt >= millisecondsInDay;
+}
 
 export function hasGatheringEnded(gathering: Gathering, now: number): boolean {
   return now >= gathering.endsAt;

@@ -1,0 +1,61 @@
+import {startOfSecond} from 'date-fns/startOfSecond';
+import type {CalendarEvent} from '../../models/calendarEvent';
+import type {AgendaItem, Gathering} from '../../models/gathering';
+
+export interface CalendarItem {
+  /** The key in `calendarEventIds`. */
+  id: string;
+  title: string;
+  event: CalendarEvent;
+}
+
+/** Returns one item per agenda item, or one for `gathering` itself if it has no agenda. */
+export function buildCalendarItems(
+  gathering: Gathering,
+  notes: string,
+): CalendarItem[] {
+  function buildItem(item: AgendaItem, eventTitle: string): CalendarItem {
+    // Calendars drop milliseconds, and iOS refuses an event that ends before it starts.
+    const startsAt = startOfSecond(item.startsAt).getTime();
+    const endsAt = Math.max(startsAt, startOfSecond(item.endsAt).getTime());
+    const location = gathering.venue;
+    return {
+      id: item.id,
+      title: item.title,
+      event: {title: eventTitle, startsAt, endsAt, location, notes},
+    };
+  }
+
+  if (gathering.agenda.length === 0) {
+    return [buildItem(gathering, gathering.title)];
+  }
+  return gathering.agenda.map(item =>
+    buildItem(item, `${gathering.title}: ${item.title}`),
+  );
+}
+
+/** Ignores `notes`, which the member may have added to. */
+export function isEventCurrent(
+  savedEvent: CalendarEvent,
+  expectedEvent: CalendarEvent,
+): boolean {
+  return (
+    savedEvent.title === expectedEvent.title &&
+    savedEvent.startsAt === expectedEvent.startsAt &&
+    savedEvent.endsAt === expectedEvent.endsAt &&
+    savedEvent.location === expectedEvent.location
+  );
+}
+
+export function encodeEventId(installationId: string, eventId: string): string {
+  return `${installationId}:${eventId}`;
+}
+
+/** Returns null for an id of another installation, which means nothing on this phone. */
+export function decodeEventId(
+  installationId: string,
+  storedId: string | undefined,
+): string | null {
+  const prefix = encodeEventId(installationId, '');
+  return storedId?.startsWith(prefix) ? storedId.slice(prefix.length) : null;
+}

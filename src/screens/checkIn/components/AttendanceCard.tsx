@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {HeroCard} from '../../../components/HeroCard';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {countConfirmedSeats} from '../../../domain/gatherings/attendanceCounts';
+import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
+import {formatDate, joinDetails} from '../../../i18n/formatting';
+import {formatAvailability} from '../../gatherings/gatheringLabels';
+import {formatCheckInProgress} from '../checkInLabels';
+
+export function AttendanceCard({
+  summary,
+}: {
+  summary: GatheringSummary;
+}): ReactNode {
+  const {gathering, counts} = summary;
+  return (
+    <HeroCard className="gap-3">
+      <View className="gap-0.5">
+        <AppText variant="overline" numberOfLines={2}>
+          {gathering.title}
+        </AppText>
+        <AppText variant="display">{formatCheckInProgress(counts)}</AppText>
+        <AppText variant="caption">
+          {joinDetails(
+            formatDate(gathering.startsAt, 'weekdayDateTime'),
+            formatAvailability(summary),
+          )}
+        </AppText>
+      </View>
+      <ProgressBar
+        fraction={
+          counts.checkedInCount / Math.max(1, countConfirmedSeats(counts))
+        }
+      />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {ScrollContent} from '../../../components/layout/ScrollContent';
+import {EmptyState} from '../../../components/states/EmptyState';
+import {LoadFallback} from '../../../components/states/LoadFallback';
+import type {LoadState} from '../../../hooks/content/loadState';
+import {useOpenTab} from '../../../navigation/useOpenTab';
+
+interface GatheringFallbackProps {
+  loadState: LoadState;
+  skeletonHeights: number[];
+}
+
+/** The content of a screen whose gathering has not loaded or does not exist. */
+export function GatheringFallback({
+  loadState,
+  skeletonHeights,
+}: GatheringFallbackProps): ReactNode {
+  const {t} = useTranslation('gatherings');
+  const openTab = useOpenTab();
+  return (
+    <ScrollContent>
+      {loadState.status === 'ready' && !loadState.isOffline ? (
+        <EmptyState
+          icon="calendar"
+          title={t('missing.title')}
+          message={t('missing.message')}>
+          <Button
+            variant="outlined"
+            label={t('missing.action')}
+            onPress={() => openTab('Gatherings')}
+          />
+        </EmptyState>
+      ) : (
+        <LoadFallback
+          // Offline, the gathering may be newer than the cache.
+          state={
+            loadState.status === 'ready'
+              ? {...loadState, status: 'offline'}
+              : loadState
+          }
+          subject={t('subject')}
+          skeletonHeights={skeletonHeights}
+        />
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,14 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/states/EmptyState';
+
+export function NoGatheringsState(): ReactNode {
+  const {t} = useTranslation('gatherings');
+  return (
+    <EmptyState
+      icon="calendar"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+}

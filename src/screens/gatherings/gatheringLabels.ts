@@ -1,0 +1,61 @@
+import {millisecondsInMinute, minutesInHour} from 'date-fns/constants';
+import {isSameYear} from 'date-fns/isSameYear';
+import {getFixedT} from 'i18next';
+import type {GatheringSummary} from '../../domain/gatherings/gatheringSummaries';
+import {isMultiDay} from '../../domain/gatherings/schedule';
+import {formatDate, joinDetails} from '../../i18n/formatting';
+import type {Gathering} from '../../models/gathering';
+
+const t = getFixedT(null, 'gatherings');
+
+/** Rounds down, so that a deadline is never overstated. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.floor(durationMs / millisecondsInMinute);
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) {
+    return t('duration.minutes', {minutes});
+  }
+  return minutes === 0
+    ? t('duration.hours', {hours})
+    : t('duration.hoursAndMinutes', {hours, minutes});
+}
+
+/** Returns the year of `instant`, or null if it is the year of `now`. */
+export function formatOtherYear(instant: number, now: number): string | null {
+  return isSameYear(instant, now) ? null : formatDate(instant, 'year');
+}
+
+export function formatStartAndVenue({startsAt, venue}: Gathering): string {
+  return joinDetails(formatDate(startsAt, 'weekdayDateTime'), venue);
+}
+
+export function formatTimeRange(gathering: Gathering): string {
+  const {startsAt, endsAt} = gathering;
+  const endStyle = isMultiDay(gathering) ? 'weekdayDateTime' : 'time';
+  return `${formatDate(startsAt, 'time')}–${formatDate(endsAt, endStyle)}`;
+}
+
+export function formatFullCapacity({counts}: GatheringSummary): string {
+  const waitlistCount = counts.waitlistSequenceNumbers.length;
+  return waitlistCount === 0
+    ? t('seats.full')
+    : t('seats.fullWithWaitlist', {waitlistCount});
+}
+
+export function formatAvailability(summary: GatheringSummary): string {
+  const {gathering, closureReason, availableSeatCount} = summary;
+  if (closureReason) {
+    return t(`status.${closureReason}`);
+  }
+  return availableSeatCount === 0
+    ? formatFullCapacity(summary)
+    : t('seats.leftOfCapacity', {
+        availableSeatCount,
+        count: gathering.capacity,
+      });
+}
+
+export function formatWaitlistPosition(position: number): string {
+  return t('status.waitlisted', {count: position, ordinal: true});
+}
