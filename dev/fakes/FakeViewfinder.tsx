@@ -2,13 +2,8 @@ import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../src/components/Button';
 import {ActionSheet} from '../../src/components/overlays/ActionSheet';
-import {encodePassCode} from '../../src/domain/gatherings/pass';
 import {SEED_LOGINS} from '../seed/logins';
-import {buildSeedPassToken} from '../seed/passTokens';
-
-function buildSeedPassCode(gatheringId: string, memberId: string): string {
-  return encodePassCode(buildSeedPassToken(gatheringId, memberId));
-}
+import {buildSeedPassCode} from '../seed/passTokens';
 
 const SAMPLE_CODES = {
   'Elena Marsh’s pass for The Winter Table': buildSeedPassCode(

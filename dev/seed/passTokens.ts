@@ -1,3 +1,5 @@
+import {encodePassCode} from '../../src/domain/gatherings/pass';
+
 const PASS_TOKEN_LENGTH = 32;
 
 /** Seeded tokens are predictable, so that the preview's scanner can offer them. */
@@ -9,4 +11,11 @@ export function buildSeedPassToken(
   return [gatheringId, memberId]
     .map(id => id.slice(0, partLength).padEnd(partLength, '-'))
     .join('');
+}
+
+export function buildSeedPassCode(
+  gatheringId: string,
+  memberId: string,
+): string {
+  return encodePassCode(buildSeedPassToken(gatheringId, memberId));
 }

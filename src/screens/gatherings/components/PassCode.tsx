@@ -8,7 +8,7 @@ import {useMaximumBrightness} from '../../../hooks/gatherings/useMaximumBrightne
 
 const MAX_HEIGHT_RATIO = 0.38;
 // A reader needs a margin of 4 modules, and a pass code is at least 29 modules wide.
-const QUIET_ZONE_RATIO = 4 / 29;
+const QUIET_ZONE_RATIO = 4.2 / 29;
 
 export function PassCode({passToken}: {passToken: string}): ReactNode {
   const {t} = useTranslation('gatherings');

@@ -1,0 +1,106 @@
+import type {Page} from '@playwright/test';
+import {SEED_LOGINS} from '../../dev/seed/logins';
+import {buildSeedPassCode} from '../../dev/seed/passTokens';
+import {buildAttendees} from '../../dev/testing/gatheringBuilders';
+import {
+  createTestGathering,
+  deleteTestGatherings,
+} from '../../dev/testing/testGatherings';
+import {createTestMember} from '../../dev/testing/testMembers';
+import {
+  findText,
+  goOffline,
+  openMenuRow,
+  pressButton,
+  signIn,
+} from '../support/appActions';
+import {captureScreen} from '../support/captureScreen';
+import {
+  openGathering,
+  openPassScanner,
+  scanCode,
+} from '../support/gatheringActions';
+import {test} from '../support/test';
+
+const LONG_NAME =
+  'María de las Mercedes Fernández de Córdoba y Álvarez de Toledo, Marchioness of San Juan y Martínez and of Vuelta Abajo';
+
+test.afterEach(() => deleteTestGatherings());
+
+async function createDoorGathering() {
+  const longNameMember = await createTestMember({
+    displayName: LONG_NAME,
+    seatNumber: null,
+  });
+  return createTestGathering(
+    {title: 'The Harvest Supper', capacity: 5},
+    buildAttendees({
+      guest0: 'going',
+      guest1: 'going',
+      [longNameMember.id]: 'going',
+      guest2: 'checked_in',
+      guest3: 'offered',
+      guest4: 'waitlisted',
+      guest5: 'waitlisted',
+    }),
+  );
+}
+
+async function captureScan(page: Page, code: string, name: string) {
+  await scanCode(page, code);
+  await findText(page, /^Scan (next|again)$/).waitFor();
+  await captureScreen(page, name);
+  await pressButton(page, /^Scan (next|again)$/);
+}
+
+test('camera states', async ({page}) => {
+  await signIn(page, SEED_LOGINS.staff);
+  await openMenuRow(page, 'Door Scan');
+  await findText(page, 'Allow camera').waitFor();
+  await captureScreen(page, 'door-scan-permission');
+  await page.evaluate(() =>
+    window.fakeGateways.scanner.state.setState({permission: 'denied'}),
+  );
+  await pressButton(page, 'Allow camera');
+  await captureScreen(page, 'door-scan-denied');
+  await pressButton(page, /^Change gathering/);
+  await captureScreen(page, 'door-scan-gatherings');
+});
+
+test('scan results', async ({page}) => {
+  const gathering = await createDoorGathering();
+  const code = buildSeedPassCode(gathering.id, 'guest0');
+  await signIn(page, SEED_LOGINS.staff);
+  await openPassScanner(page, gathering);
+  await captureScreen(page, 'door-scan');
+  await captureScan(page, code, 'door-scan-checked-in');
+  await captureScan(page, code, 'door-scan-repeated');
+  await captureScan(
+    page,
+    buildSeedPassCode('rumAndRobustos', 'guest1'),
+    'door-scan-other-gathering',
+  );
+  await captureScan(page, 'https://anilla.example', 'door-scan-invalid');
+  await goOffline(page);
+  await captureScan(page, code, 'door-scan-offline');
+});
+
+test('attendee list', async ({page}) => {
+  const gathering = await createDoorGathering();
+  const emptyGathering = await createTestGathering();
+  await signIn(page, SEED_LOGINS.staff);
+  await openGathering(page, emptyGathering);
+  await pressButton(page, 'Guest list');
+  await findText(page, 'No guests yet').waitFor();
+  await captureScreen(page, 'guest-list-empty');
+  await page.reload();
+  await openGathering(page, gathering);
+  await pressButton(page, 'Guest list');
+  await page.getByRole('searchbox').waitFor();
+  await captureScreen(page, 'guest-list');
+  await page.getByRole('searchbox').fill('Zino');
+  await captureScreen(page, 'guest-list-no-results');
+  await page.getByRole('searchbox').fill('lin');
+  await pressButton(page, 'Remove Henrik Lindqvist');
+  await captureScreen(page, 'guest-list-removal');
+});

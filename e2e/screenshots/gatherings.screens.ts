@@ -1,0 +1,133 @@
+import type {Page} from '@playwright/test';
+import {millisecondsInDay} from 'date-fns/constants';
+import {SEED_LOGINS} from '../../dev/seed/logins';
+import {buildAgenda, buildAttendees} from '../../dev/testing/gatheringBuilders';
+import {
+  createTestGathering,
+  deleteTestGatherings,
+} from '../../dev/testing/testGatherings';
+import {createTestMember} from '../../dev/testing/testMembers';
+import {adminFirestore} from '../../dev/backend/emulatorAdmin';
+import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
+import {
+  findText,
+  goOffline,
+  openTab,
+  pressButton,
+  pressSheetButton,
+  signIn,
+} from '../support/appActions';
+import {captureScreen} from '../support/captureScreen';
+import {openGathering, pressReply} from '../support/gatheringActions';
+import {test} from '../support/test';
+
+const LONG_NAME =
+  'An Evening in Honour of the Rollers, Blenders and Growers of the Vuelta Abajo, with Their Families and Their Old Friends';
+
+test.afterEach(() => deleteTestGatherings());
+
+async function captureGathering(page: Page, title: string, name: string) {
+  await openGathering(page, {title});
+  await captureScreen(page, name);
+  await pressButton(page, 'Back');
+}
+
+test('gathering list', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await findText(page, 'Accept place').waitFor();
+  await captureScreen(page, 'gatherings-home');
+  await openTab(page, 'The Table');
+  await captureScreen(page, 'gatherings');
+  await pressButton(page, 'Past gatherings');
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'gatherings-past');
+  await page.getByRole('radio', {name: 'Month'}).click();
+  await captureScreen(page, 'gatherings-month');
+  await goOffline(page);
+  await pressButton(page, 'Next month');
+  await captureScreen(page, 'gatherings-month-offline');
+});
+
+test('gathering detail and pass', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await captureGathering(page, 'Vintage Partagás Night', 'gathering-offer');
+  await captureGathering(
+    page,
+    'An Evening with a Roller',
+    'gathering-waitlisted',
+  );
+  await captureGathering(page, 'Opening of the Terrace', 'gathering-cancelled');
+  await openGathering(page, {title: 'The Winter Table'});
+  await captureScreen(page, 'gathering');
+  await pressReply(page, 'Not going');
+  await captureScreen(page, 'gathering-withdrawal');
+  await pressSheetButton(page, 'Keep my seat');
+  await pressButton(page, 'Pass');
+  await captureScreen(page, 'pass');
+});
+
+test('long names and pass states', async ({page}) => {
+  const member = await createTestMember({displayName: LONG_NAME});
+  const gathering = await createTestGathering(
+    {
+      title: LONG_NAME,
+      venue: LONG_NAME,
+      agenda: buildAgenda(Date.now(), {[LONG_NAME]: 60}),
+    },
+    buildAttendees({[member.id]: 'checked_in'}),
+  );
+  const laterGathering = await createTestGathering(
+    {startsAt: Date.now() + 9 * millisecondsInDay},
+    buildAttendees({[member.id]: 'going'}),
+  );
+  await signIn(page, member);
+  await openTab(page, 'The Table');
+  await captureScreen(page, 'gatherings-long-name');
+  await openGathering(page, gathering);
+  await captureScreen(page, 'gathering-long-name');
+  await pressButton(page, 'Pass');
+  await captureScreen(page, 'pass-checked-in-long-name');
+  await page.reload();
+  await openGathering(page, laterGathering);
+  await page.evaluate(() =>
+    window.fakeGateways.calendar.state.setState({isAccessGranted: false}),
+  );
+  await pressButton(page, 'Agenda');
+  await pressButton(page, 'Add to calendar');
+  await captureScreen(page, 'gathering-calendar-denied');
+  await pressSheetButton(page, 'Cancel');
+  await pressButton(page, 'Pass');
+  await captureScreen(page, 'pass-not-open');
+  await adminFirestore
+    .doc(`gatherings/${laterGathering.id}`)
+    .update({status: 'cancelled'});
+  await findText(page, 'No pass to show').waitFor();
+  await captureScreen(page, 'pass-unavailable');
+  await pressButton(page, 'See the gathering');
+  await deleteTestGatherings();
+  await findText(page, 'Gathering not found').waitFor();
+  await captureScreen(page, 'gathering-missing');
+});
+
+test('gatherings that have not loaded', async ({page}) => {
+  await page.route(new RegExp(`:${EMULATOR_PORTS.firestore}/`), () => {});
+  await signIn(page, SEED_LOGINS.newMember);
+  await openTab(page, 'The Table');
+  await captureScreen(page, 'gatherings-loading');
+  await goOffline(page);
+  await findText(page, 'You are offline').waitFor();
+  await captureScreen(page, 'gatherings-offline-no-cache');
+});
+
+test('no upcoming gathering', async ({page}) => {
+  await signIn(page, SEED_LOGINS.newMember);
+  await openTab(page, 'The Table');
+  await page.getByRole('radio', {name: 'Month'}).waitFor();
+  await goOffline(page);
+  await page.clock.setSystemTime(Date.now() + 1000 * millisecondsInDay);
+  await page.reload();
+  await findText(page, 'No gathering scheduled').waitFor();
+  await captureScreen(page, 'gatherings-home-empty');
+  await openTab(page, 'The Table');
+  await captureScreen(page, 'gatherings-empty');
+});
