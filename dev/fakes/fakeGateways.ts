@@ -65,7 +65,7 @@ export function createFakeGateways(deviceStorage: DeviceStorage): FakeGateways {
   return {
     backgroundFetch: createFakeBackgroundFetchGateway(deviceStorage),
     biometrics,
-    brightness: createFakeBrightnessGateway(deviceStorage),
+    brightness: createFakeBrightnessGateway(),
     calendar: createFakeCalendarGateway(deviceStorage),
     notifications: createFakeNotificationGateway(deviceStorage),
     scanner: createFakeScannerGateway(deviceStorage),
