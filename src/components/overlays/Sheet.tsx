@@ -13,8 +13,8 @@ import {useBackPress} from '../../hooks/app/useBackPress';
 import {useTheme} from '../../hooks/app/useTheme';
 import {AppText} from '../AppText';
 import {ThemeScope} from '../ThemeScope';
+import {useSheetStyles} from './useSheetStyles';
 
-const SHEET_RADIUS = 32;
 const MAX_HEIGHT_RATIO = 0.85;
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -45,7 +45,8 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const {scheme, colors} = useTheme();
+  const {scheme} = useTheme();
+  const sheetStyles = useSheetStyles();
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -80,13 +81,7 @@ export function Sheet({
       stackBehavior="push"
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={{
-        backgroundColor: colors.surface,
-        borderRadius: 0,
-        borderTopLeftRadius: SHEET_RADIUS,
-        borderTopRightRadius: SHEET_RADIUS,
-      }}
-      handleIndicatorStyle={{backgroundColor: colors.border, width: 40}}>
+      {...sheetStyles}>
       <BottomSheetScrollView>
         <ThemeScope
           scheme={scheme}
