@@ -53,7 +53,9 @@ export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
         </AppText>
       </View>
       <View>
-        <AppText variant="bodyStrong">{member.displayName}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={2} className="w-3/5">
+          {member.displayName}
+        </AppText>
         <AppText variant="caption">
           {t('seat.memberSince', {
             date: formatDate(member.memberSince, 'monthYear'),

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -39,7 +39,8 @@ export function LockScreen(): ReactNode {
     },
   );
 
-  useBackPress(() => setMode('prompt'));
+  // The handler is stable, so that the sign-out sheet's later subscription keeps priority.
+  useBackPress(useCallback(() => setMode('prompt'), []));
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (shouldPrompt) {
