@@ -67,6 +67,7 @@ test('acceptance 8: two presses add a three-item agenda once', async ({
   const gathering = await createTestGathering();
   await signIn(page, member);
   await openGathering(page, gathering);
+  await expect(findText(page, 'Lusitanias, with rum')).toBeInViewport();
 
   await pressButton(page, 'Add to calendar');
   await expect(

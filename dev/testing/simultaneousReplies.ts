@@ -2,6 +2,7 @@ import {countBy} from 'es-toolkit/array';
 import {replyToGatheringContract} from '../../src/models/callables/gatherings';
 import {callFunction} from '../../src/services/callableService';
 import type {FirebaseClient} from '../../src/services/firebaseClient';
+import {buildMember} from './builders';
 import {createSignedInClient} from './testClients';
 import {createTestMember} from './testMembers';
 
@@ -9,9 +10,11 @@ import {createTestMember} from './testMembers';
 const QUEUED_REQUEST_TIMEOUT_MS = 110_000;
 
 export function createMemberClients(count: number): Promise<FirebaseClient[]> {
+  // Otherwise every gathering that a later test creates would notify each of these members.
+  const notifyPrefs = {...buildMember().notifyPrefs, gatherings: false};
   return Promise.all(
     Array.from({length: count}, async () =>
-      createSignedInClient(await createTestMember()),
+      createSignedInClient(await createTestMember({notifyPrefs})),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {buildSeedPassCode} from '../../dev/seed/passTokens';
 import {buildAttendees} from '../../dev/testing/gatheringBuilders';
@@ -12,6 +12,7 @@ import {
   goOffline,
   openMenuRow,
   pressButton,
+  pressSheetButton,
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
@@ -63,6 +64,16 @@ test('camera states', async ({page}) => {
   );
   await pressButton(page, 'Allow camera');
   await captureScreen(page, 'door-scan-denied');
+  await page.evaluate(() =>
+    window.fakeGateways.scanner.state.setState({
+      permission: 'granted',
+      isCameraAvailable: false,
+    }),
+  );
+  await page.reload();
+  await openMenuRow(page, 'Door Scan');
+  await findText(page, 'Camera unavailable').waitFor();
+  await captureScreen(page, 'door-scan-unavailable');
   await pressButton(page, /^Change gathering/);
   await captureScreen(page, 'door-scan-gatherings');
 });
@@ -80,7 +91,11 @@ test('scan results', async ({page}) => {
     buildSeedPassCode('rumAndRobustos', 'guest1'),
     'door-scan-other-gathering',
   );
-  await captureScan(page, 'https://anilla.example', 'door-scan-invalid');
+  await pressButton(page, 'Simulate a scan');
+  await pressSheetButton(page, 'A code that is not a pass');
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+  await captureScreen(page, 'door-scan-invalid');
+  await pressButton(page, 'Scan next');
   await goOffline(page);
   await captureScan(page, code, 'door-scan-offline');
 });
@@ -90,7 +105,18 @@ test('attendee list', async ({page}) => {
   const emptyGathering = await createTestGathering();
   await signIn(page, SEED_LOGINS.staff);
   await openGathering(page, emptyGathering);
+  const pendingRoute = new Promise<Route>(resolve =>
+    page.route(/listAttendees/, resolve),
+  );
   await pressButton(page, 'Guest list');
+  await captureScreen(page, 'guest-list-loading');
+  await (
+    await pendingRoute
+  ).fulfill({status: 500, headers: {'access-control-allow-origin': '*'}});
+  await findText(page, 'Try again').waitFor();
+  await captureScreen(page, 'guest-list-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
   await findText(page, 'No guests yet').waitFor();
   await captureScreen(page, 'guest-list-empty');
   await page.reload();

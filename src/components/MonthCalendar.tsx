@@ -3,7 +3,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {createContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 import {useToday} from '../hooks/app/useClock';
 import {useRequiredContext} from '../hooks/app/useRequiredContext';
@@ -13,6 +13,8 @@ import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
 const MONDAY = 1;
+const MIN_WIDTH_FOR_LARGE_TITLE = 375;
+const DAY_CELL_CLASSES = 'h-touch w-full items-center justify-center';
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 0,
@@ -40,6 +42,7 @@ function MonthHeader(): ReactNode {
     CalendarPropsContext,
     'CalendarPropsContext',
   );
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
 
   function moveMonth(monthOffset: number): void {
     onMonthChange(
@@ -50,7 +53,10 @@ function MonthHeader(): ReactNode {
   return (
     <View className="gap-3 pb-1">
       <View className="flex-row items-center gap-2 px-3">
-        <AppText variant="title" role="heading" className="flex-1">
+        <AppText
+          variant={isNarrow ? 'heading' : 'title'}
+          role="heading"
+          className="flex-1">
           {formatDate(month, 'monthYear')}
         </AppText>
         <IconButton
@@ -92,9 +98,9 @@ function DayCell({date}: {date?: DateData}): ReactNode {
   const isMarked = description !== undefined;
   const cell = (
     <View
-      className={`h-touch w-touch items-center justify-center rounded-full border ${date.dateString === today ? 'border-primary' : 'border-transparent'}`}>
+      className={`aspect-square w-full max-w-touch rounded-full border p-0.5 ${date.dateString === today ? 'border-primary' : 'border-transparent'}`}>
       <View
-        className={`h-[38px] w-[38px] items-center justify-center rounded-full ${isMarked ? 'bg-primary' : 'bg-transparent'}`}>
+        className={`flex-1 items-center justify-center rounded-full ${isMarked ? 'bg-primary' : 'bg-transparent'}`}>
         <AppText
           variant={isMarked ? 'bodyStrong' : 'body'}
           color={isMarked ? 'onPrimary' : 'textPrimary'}
@@ -105,7 +111,7 @@ function DayCell({date}: {date?: DateData}): ReactNode {
     </View>
   );
   if (!isMarked) {
-    return cell;
+    return <View className={DAY_CELL_CLASSES}>{cell}</View>;
   }
   return (
     <Pressable
@@ -115,7 +121,7 @@ function DayCell({date}: {date?: DateData}): ReactNode {
         description,
       )}
       onPress={() => onDatePress(date.dateString)}
-      className="active:opacity-70">
+      className={`active:opacity-70 ${DAY_CELL_CLASSES}`}>
       {cell}
     </Pressable>
   );

@@ -1,11 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
-import {useSyncExternalStore} from 'react';
+import {useContext, useSyncExternalStore} from 'react';
+import {IsBeneathLockContext} from './useBackPress';
 
-/** Whether this screen is the top one and the app is in the foreground. */
+/** Whether this screen is the top one and the app is in the foreground and unlocked. */
 export function useIsScreenActive(): boolean {
   const isForeground = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   );
-  return useIsFocused() && isForeground;
+  const isBeneathLock = useContext(IsBeneathLockContext);
+  return useIsFocused() && isForeground && !isBeneathLock;
 }

@@ -41,8 +41,10 @@ export function usePassScan(gatheringId: string): PassScanControls {
   }
 
   function resetScan(): void {
-    isIdleRef.current = true;
-    setScan({outcome: 'idle'});
+    if (scan.outcome !== 'pending') {
+      isIdleRef.current = true;
+      setScan({outcome: 'idle'});
+    }
   }
 
   return {scan, submitCode, resetScan};

@@ -9,7 +9,7 @@ import {
   saveCalendarItems,
   type CalendarSaveResult,
 } from '../../services/calendarService';
-import {logWarning} from '../../services/logger';
+import {logBackgroundFailure} from '../../services/connectivity';
 import {uploadCalendarEventIds} from '../../services/rsvpService';
 import {showToast} from '../app/toasts';
 import {useAction, type Action} from '../app/useAction';
@@ -32,7 +32,7 @@ export function useAddToCalendar(gathering: Gathering): Action {
     scope: {id: 'calendarEventIds'},
     mutationFn: (eventIds: CalendarEventIds) =>
       uploadCalendarEventIds(session, gathering.id, eventIds),
-    onError: error => logWarning('Could not upload calendarEventIds', error),
+    onError: error => logBackgroundFailure('uploadCalendarEventIds', error),
   });
 
   function showResult({counts, failedTitles}: CalendarSaveResult): void {

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Collapsible from 'react-native-collapsible';
@@ -49,9 +49,14 @@ export function AgendaCard({
   canAddToCalendar,
 }: AgendaCardProps): ReactNode {
   const {t} = useTranslation('gatherings');
-  const [isExpanded, setIsExpanded] = useState(true);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasAgenda = gathering.agenda.length > 0;
   const isMotionReduced = useReducedMotion();
   const calendarAction = useAddToCalendar(gathering);
+
+  // Collapsible keeps a height of 0 if it mounts expanded.
+  useEffect(() => setIsExpanded(hasAgenda), [hasAgenda]);
+
   const calendarButton = canAddToCalendar && (
     <Button
       isCompact
@@ -63,7 +68,7 @@ export function AgendaCard({
     />
   );
 
-  if (gathering.agenda.length === 0) {
+  if (!hasAgenda) {
     return calendarButton;
   }
   return (

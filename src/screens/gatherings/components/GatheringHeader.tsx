@@ -26,7 +26,7 @@ const LONG_TITLE_LENGTH = 40;
 
 function HeaderPattern(offset: {top: number} | {bottom: number}): ReactNode {
   return (
-    <View className="absolute -right-52" style={offset}>
+    <View className="absolute -right-52 opacity-80" style={offset}>
       <GuillochePattern size={PATTERN_SIZE} />
     </View>
   );
@@ -69,14 +69,14 @@ export function GatheringBanner({
   const now = useCurrentMinute();
   const {title, startsAt} = summary.gathering;
   return (
-    <ThemeScope scheme="dark" className="-mx-5 -mt-2">
+    <ThemeScope scheme="dark" className="-mx-5 -mt-2 pb-1">
       {/* Fills the gap that opens below the bar when iOS bounces the scroll view. */}
       <View
         className="absolute inset-x-0 -top-96 h-96"
         style={BACKGROUND_STYLE}
       />
       <View
-        className="gap-1 overflow-hidden rounded-b-sheet px-5 pb-6 pt-4"
+        className="gap-1 overflow-hidden rounded-b-sheet border-b border-surface-muted px-5 pb-6 pt-4"
         style={BACKGROUND_STYLE}>
         <HeaderPattern top={-PATTERN_HEIGHT_IN_BAR} />
         <AppText variant="overline">

@@ -24,7 +24,10 @@ export function GatheringHeroCard({
   return (
     <HeroCard
       decoration={
-        <GuillochePattern size={300} className="absolute -right-32 -top-28" />
+        <GuillochePattern
+          size={300}
+          className="absolute -right-32 -top-28 opacity-60"
+        />
       }>
       <Pressable
         role="button"

@@ -8,7 +8,7 @@ import {Notice} from '../../../components/states/Notice';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
 import {useReply} from '../../../hooks/gatherings/useReply';
 import {formatDate} from '../../../i18n/formatting';
-import {replySchema, type Reply, type RsvpState} from '../../../models/rsvp';
+import type {Reply, RsvpState} from '../../../models/rsvp';
 import {formatWaitlistPosition} from '../gatheringLabels';
 import {OfferButtons} from './OfferButtons';
 
@@ -24,33 +24,38 @@ const REPLIES_BY_STATE: Record<RsvpState, Reply | null> = {
 function getHintKey({
   state,
   availableSeatCount,
-}: GatheringSummary): Exclude<RsvpState, 'offered'> | 'full' {
-  if (state === 'offered') {
-    return 'none';
+}: GatheringSummary): Reply | 'waitlisted' | 'full' | 'none' {
+  if (state === 'going' || state === 'waitlisted') {
+    return state;
   }
-  const wouldBeWaitlisted =
-    REPLIES_BY_STATE[state] !== 'going' && availableSeatCount === 0;
-  return wouldBeWaitlisted ? 'full' : state;
+  if (availableSeatCount === 0) {
+    return 'full';
+  }
+  return state === 'not_going' ? state : 'none';
 }
 
 function ReplyControl({summary}: {summary: GatheringSummary}): ReactNode {
   const {t} = useTranslation('gatherings');
   const {pendingReply, sendReply} = useReply(summary);
   const {state, waitlistPosition} = summary;
+  const isWaitlisted = state === 'waitlisted';
   return (
     <View className="gap-2">
       <SegmentedControl
         label={t('reply.label')}
-        options={replySchema.options.map(value => ({
-          value,
-          label: t(`status.${value}`),
-        }))}
+        options={[
+          {
+            value: 'going',
+            label: isWaitlisted ? t('reply.waiting') : t('status.going'),
+          },
+          {value: 'not_going', label: t('status.not_going')},
+        ]}
         value={pendingReply ?? REPLIES_BY_STATE[state]}
         onChange={sendReply}
-        isDisabled={pendingReply !== null || state === 'checked_in'}
+        isDisabled={pendingReply !== null}
       />
       <View aria-live="polite" className="items-center">
-        {state === 'waitlisted' && (
+        {isWaitlisted && (
           <AppText variant="heading" className="pt-1 text-center">
             {formatWaitlistPosition(waitlistPosition)}
           </AppText>
@@ -71,7 +76,7 @@ export function ReplySection({
   summary: GatheringSummary;
 }): ReactNode {
   const {t} = useTranslation('gatherings');
-  const {closureReason, offerExpiresAt} = summary;
+  const {state, closureReason, offerExpiresAt} = summary;
 
   if (closureReason) {
     return (
@@ -80,6 +85,9 @@ export function ReplySection({
         message={t(`reply.${closureReason}`)}
       />
     );
+  }
+  if (state === 'checked_in') {
+    return <Notice icon="checkCircle" message={t('reply.checkedIn')} />;
   }
   if (offerExpiresAt === null) {
     return <ReplyControl summary={summary} />;

@@ -2,11 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
 import {SkeletonList} from '../../../components/states/SkeletonList';
 import {
   hasOpenOffer,
@@ -21,25 +18,7 @@ import {GatheringHeroCard} from '../../gatherings/components/GatheringHeroCard';
 import {OfferCards} from '../../gatherings/components/OfferCards';
 import {RsvpBadge} from '../../gatherings/components/RsvpBadge';
 import {formatStartAndVenue} from '../../gatherings/gatheringLabels';
-
-function NoGatheringCard({
-  reason,
-}: {
-  reason: 'empty' | 'unavailable';
-}): ReactNode {
-  const {t} = useTranslation('gatherings');
-  const openTab = useOpenTab();
-  return (
-    <Card onPress={() => openTab('Gatherings')}>
-      <View className="flex-row items-center justify-between pb-1.5">
-        <AppText variant="overline">{t('title')}</AppText>
-        <Icon name="chevronRight" size={16} />
-      </View>
-      <AppText variant="heading">{t(`${reason}.title`)}</AppText>
-      <AppText variant="caption">{t(`${reason}.message`)}</AppText>
-    </Card>
-  );
-}
+import {PromptCard} from './PromptCard';
 
 function UpcomingGatheringCard({
   summary,
@@ -91,6 +70,8 @@ function UpcomingGatheringCard({
 }
 
 export function NextGatheringCard(): ReactNode {
+  const {t} = useTranslation('gatherings');
+  const openTab = useOpenTab();
   const {summaries, loadState} = useGatheringSummaries();
   const nextSummary = summaries.find(summary => !summary.closureReason);
 
@@ -99,7 +80,14 @@ export function NextGatheringCard(): ReactNode {
   }
   if (!nextSummary) {
     const reason = loadState.status === 'ready' ? 'empty' : 'unavailable';
-    return <NoGatheringCard reason={reason} />;
+    return (
+      <PromptCard
+        overline={t('title')}
+        title={t(`${reason}.title`)}
+        message={t(`${reason}.message`)}
+        onPress={() => openTab('Gatherings')}
+      />
+    );
   }
   return (
     <>
