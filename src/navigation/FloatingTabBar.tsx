@@ -26,8 +26,11 @@ function TabButton({
   isSelected,
   onPress,
 }: TabButtonProps): ReactNode {
+  // On a narrow screen the selected tab needs all the free width for its label.
+  const unselectedGrowth =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 0 : 0.5;
   const animatedStyle = useAnimatedStyle(() => ({
-    flexGrow: withTiming(isSelected ? SELECTED_TAB_GROWTH : 0.5, {
+    flexGrow: withTiming(isSelected ? SELECTED_TAB_GROWTH : unselectedGrowth, {
       duration: ANIMATION_DURATION_MS,
     }),
   }));
