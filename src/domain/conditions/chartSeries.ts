@@ -1,6 +1,5 @@
 import {uniq} from 'es-toolkit/array';
 import type {Reading} from '../../models/reading';
-import type {ReadingHistory} from './readingHistory';
 import {getRangeStatus, type Metric} from './safeRanges';
 
 const BUCKET_COUNT = 60;
@@ -62,9 +61,9 @@ function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
   return outliers;
 }
 
-/** `history.readings` must not be empty. */
+/** `readings` must be sorted newest first, and not be empty. */
 export function buildChartSeries(
-  {readings}: ReadingHistory,
+  readings: Reading[],
   metric: Metric,
 ): ChartSeries {
   const points = downsampleReadings(readings, metric)

@@ -58,10 +58,13 @@ function decodePlainDate(dateCode: string): BoxingDate | null {
 
 /** `dateCode` is the date part of a box code, in capitals and without separators. */
 export function decodeBoxingDate(dateCode: string): BoxingDate | null {
-  const date =
-    decodeNivelacusoDate(dateCode) ??
-    decodeCodigunetaDate(dateCode) ??
-    decodeLate1999Date(dateCode) ??
-    decodePlainDate(dateCode);
-  return date && date.month >= 1 && date.month <= 12 ? date : null;
+  const candidates = [
+    decodeNivelacusoDate(dateCode),
+    decodeCodigunetaDate(dateCode),
+    decodeLate1999Date(dateCode),
+    decodePlainDate(dateCode),
+  ];
+  return (
+    candidates.find(date => date && date.month >= 1 && date.month <= 12) ?? null
+  );
 }

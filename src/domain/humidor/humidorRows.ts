@@ -2,7 +2,7 @@ import {partition} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
 import type {Box} from '../../models/box';
 import type {CalendarDate} from '../../models/fields';
-import {matchesSearch, normalizeSearchText} from '../search';
+import {normalizeSearchText} from '../search';
 import {isBoxReady, type InventoryItem} from './stock';
 
 export interface BoxRow {
@@ -88,12 +88,17 @@ export function searchInventory(
   if (normalizedQuery === '') {
     return inventory;
   }
+  const queryWords = normalizedQuery.split(' ');
   return inventory.filter(({box}) => {
     const {line, cigarName} = getNormalizedNames(box);
-    const details = normalizeSearchText(
-      [box.boxCode, box.location, box.decoded.year].join(' '),
+    const names = `${line} ${cigarName} ${normalizeSearchText(box.location)}`;
+    // The code matches by whole words, or the 2 of "No. 2" would match every year.
+    const codeWords = normalizeSearchText(
+      [box.boxCode, box.decoded.year].join(' '),
+    ).split(' ');
+    return queryWords.every(
+      word => names.includes(word) || codeWords.includes(word),
     );
-    return matchesSearch(`${line} ${cigarName} ${details}`, normalizedQuery);
   });
 }
 

@@ -27,7 +27,7 @@ export function ConditionsScreen(): ReactNode {
           <EmptyState
             icon="drop"
             title={t('emptyTitle')}
-            message={t('safeRanges', {replace: SAFE_RANGES})}
+            message={t('emptyMessage', {replace: SAFE_RANGES})}
           />
         </RecordsFallback>
       ) : (

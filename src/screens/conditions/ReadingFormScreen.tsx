@@ -44,15 +44,16 @@ export function ReadingFormScreen(): ReactNode {
           isBusy={saveAction.isRunning}
         />
       }>
-      <AppText color="textSecondary">
-        {t('safeRanges', {replace: SAFE_RANGES})}
-      </AppText>
       {METRIC_FIELDS.map((metric, index) => (
         <TextField
           key={metric}
           control={control}
           name={metric}
           label={t(`${metric}.name`)}
+          hint={t('form.safeRange', {
+            ...SAFE_RANGES[metric],
+            unit: t(`${metric}.unit`),
+          })}
           inputMode="decimal"
           autoFocus={index === 0}
           suffix={

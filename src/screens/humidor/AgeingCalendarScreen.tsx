@@ -9,6 +9,7 @@ import {IconButton} from '../../components/IconButton';
 import {ListContent} from '../../components/layout/ListContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {SectionHeading} from '../../components/SectionHeading';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {
   findFirstBoxAfterMonth,
   listBoxesInMonth,
@@ -25,7 +26,7 @@ export function AgeingCalendarScreen(): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'ageing'});
   const navigation = useNavigation();
   const today = useToday();
-  const {refresh} = useRecordsLoadState();
+  const {isOffline, refresh} = useRecordsLoadState();
   const schedule = useAgeingSchedule();
   const [month, setMonth] = useState(today);
   const monthBoxes = listBoxesInMonth(schedule, month);
@@ -79,6 +80,7 @@ export function AgeingCalendarScreen(): ReactNode {
         onRefresh={refresh}
         header={
           <>
+            {isOffline && <OfflineBanner content="records" />}
             <ReadyDateCalendar
               month={month}
               monthBoxes={monthBoxes}

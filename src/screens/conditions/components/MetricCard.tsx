@@ -22,7 +22,7 @@ export function MetricCard({
 }: MetricCardProps): ReactNode {
   const {t} = useTranslation('conditions');
   const series = useMemo(
-    () => buildChartSeries(history, metric),
+    () => buildChartSeries(history.readings, metric),
     [history, metric],
   );
   const name = t(`${metric}.name`);

@@ -1,10 +1,4 @@
-import {
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {DisclosureHeading} from '../../../components/DisclosureHeading';
@@ -32,14 +26,10 @@ export function BoxList({inventory}: {inventory: InventoryItem[]}): ReactNode {
   const {isOffline, refresh} = useRecordsLoadState();
   const [query, setQuery] = useState('');
   const [isFinishedExpanded, setIsFinishedExpanded] = useState(false);
-  const deferredQuery = useDeferredValue(query);
   const rows = useMemo(
     () =>
-      buildHumidorRows(
-        searchInventory(inventory, deferredQuery),
-        isFinishedExpanded,
-      ),
-    [inventory, deferredQuery, isFinishedExpanded],
+      buildHumidorRows(searchInventory(inventory, query), isFinishedExpanded),
+    [inventory, query, isFinishedExpanded],
   );
 
   function changeQuery(text: string): void {
@@ -96,7 +86,7 @@ export function BoxList({inventory}: {inventory: InventoryItem[]}): ReactNode {
         </>
       }
       ListEmptyComponent={
-        <NoResultsState query={deferredQuery} onClear={() => changeQuery('')} />
+        <NoResultsState query={query} onClear={() => changeQuery('')} />
       }
     />
   );

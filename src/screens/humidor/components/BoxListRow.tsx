@@ -35,11 +35,15 @@ export function BoxListRow({row, today}: BoxListRowProps): ReactNode {
         onPress={() => navigation.navigate('BoxDetail', {boxId: box.id})}
         className="gap-2 py-3 active:opacity-60">
         <View>
-          <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-1">
-            <AppText variant="heading" numberOfLines={2} className="max-w-full">
+          <View className="flex-row items-start gap-3">
+            <AppText variant="heading" numberOfLines={2} className="flex-1">
               {isFinished ? box.cigarName : getShortCigarName(box)}
             </AppText>
-            {!isFinished && <BoxStatusBadge item={row.item} today={today} />}
+            {!isFinished && (
+              <View className="max-w-[50%]">
+                <BoxStatusBadge item={row.item} today={today} />
+              </View>
+            )}
           </View>
           <AppText variant="caption" numberOfLines={2}>
             {joinDetails(dateText, box.location)}

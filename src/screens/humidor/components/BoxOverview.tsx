@@ -13,17 +13,22 @@ import {BoxCodeCard} from './BoxCodeCard';
 import {PurchaseCard} from './PurchaseCard';
 import {StockCard} from './StockCard';
 
+const LONG_NAME_LENGTH = 48;
+
 export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
   const {t} = useTranslation('humidor');
   const navigation = useNavigation();
   const {box, stock, isRecountNeeded} = item;
+  const name = getShortCigarName(box);
   const overline = joinDetails(box.line, box.location);
   return (
     <>
       <View>
         {overline ? <AppText variant="overline">{overline}</AppText> : null}
-        <AppText variant="display" role="heading">
-          {getShortCigarName(box)}
+        <AppText
+          variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
+          role="heading">
+          {name}
         </AppText>
         <SyncMark collection="boxes" id={box.id} />
       </View>

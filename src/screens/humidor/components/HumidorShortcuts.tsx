@@ -26,7 +26,7 @@ function Shortcut({icon, label, detail, routeName}: ShortcutProps): ReactNode {
     <Pressable
       role="button"
       onPress={() => navigation.navigate(routeName)}
-      className="min-w-[28%] grow rounded-card bg-surface p-3 active:opacity-70">
+      className="min-w-[28%] grow rounded-card bg-surface py-3 pl-3 pr-1 active:opacity-70">
       <Icon name={icon} size={20} isFilled />
       <AppText variant="label" className="pt-1.5">
         {label}
