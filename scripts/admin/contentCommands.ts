@@ -34,9 +34,7 @@ export function addContentCommands(
       runCommand(async ({firestore}) => {
         const {documentCount, problems} = await validateContent(firestore);
         if (problems.length > 0) {
-          throw new Error(
-            ['the app skips these documents:', ...problems].join('\n  '),
-          );
+          throw new Error(['invalid documents:', ...problems].join('\n  '));
         }
         return [`No problems. Documents checked: ${documentCount}`];
       }),

@@ -19,7 +19,7 @@ const SOURCES: DocumentSource<unknown>[] = [
   {collection: 'members', schema: memberSchema},
 ];
 
-/** The Academy lists a lesson only under a valid module. */
+/** The Academy lists a lesson without a valid module after all the others. */
 function listModuleProblems(validDocuments: QueryDocumentSnapshot[]): string[] {
   const validPaths = new Set(validDocuments.map(document => document.ref.path));
   return validDocuments

@@ -2,7 +2,7 @@ import {Mutex} from 'es-toolkit/promise';
 import {timestampSchema} from '../models/fields';
 import type {FirebaseClient} from '../services/firebaseClient';
 import {updateMemberPreferences} from '../services/memberService';
-import {logUnexpectedError} from '../services/notifications/notificationErrors';
+import {logBackgroundFailure} from '../services/connectivity';
 import {
   fetchMessagesAfter,
   INITIAL_CURSOR,
@@ -59,7 +59,9 @@ export function createFirestorePushGateway({
       // Writing first prevents a repeat after a crash, and rejects after a sign-out.
       await recipient.storage.writeValue(CURSOR_KEY, nextCursor);
       for (const message of messages) {
-        await listener?.(message).catch(logUnexpectedError);
+        await listener?.(message).catch(error =>
+          logBackgroundFailure('onMessage', error),
+        );
       }
       return messages.length;
     });
@@ -80,7 +82,9 @@ export function createFirestorePushGateway({
     },
     watchMessages(recipient) {
       return watchNewestMessage(firestore, recipient.memberId, () =>
-        fetchMessages(recipient).catch(logUnexpectedError),
+        fetchMessages(recipient).catch(error =>
+          logBackgroundFailure('fetchMessages', error),
+        ),
       );
     },
   };

@@ -1,6 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
-import {logUnexpectedError} from '../../services/notifications/notificationErrors';
+import {logBackgroundFailure} from '../../services/connectivity';
 import {useGateways} from '../app/useAppDependencies';
 import {useIsOnline} from '../app/useIsOnline';
 import {useMemberSession} from '../session/useSession';
@@ -18,7 +18,9 @@ export function usePushSubscription(): void {
     if (!isOnline || !isInForeground) {
       return undefined;
     }
-    push.register(session).catch(logUnexpectedError);
+    push
+      .register(session)
+      .catch(error => logBackgroundFailure('register', error));
     return push.watchMessages(session);
   }, [push, session, isOnline, isInForeground]);
 }

@@ -1,12 +1,13 @@
 import {isEqual} from 'es-toolkit/predicate';
 import {useEffect, useRef} from 'react';
 import type {ScheduledNotification} from '../../models/notification';
-import {logUnexpectedError} from '../../services/notifications/notificationErrors';
+import {logBackgroundFailure} from '../../services/connectivity';
 import {buildSchedule} from '../../services/notifications/notificationSchedule';
 import {useGateways} from '../app/useAppDependencies';
 import {useGatherings} from '../gatherings/useGatherings';
 import {useRsvps} from '../gatherings/useRsvps';
 import {useRecords} from '../records/useRecords';
+import {useLockState} from '../session/useLock';
 import {useMember} from '../session/useSession';
 import {useNotificationPermission} from './useNotificationPermission';
 
@@ -14,7 +15,8 @@ import {useNotificationPermission} from './useNotificationPermission';
 export function useReminderSchedule(): void {
   const {notifications} = useGateways();
   const {permission} = useNotificationPermission();
-  const {notifyPrefs, biometricLock: isRedacted} = useMember();
+  const {notifyPrefs} = useMember();
+  const isRedacted = useLockState(state => state.setting.isEnabled);
   const boxes = useRecords('boxes');
   const ledgerEntries = useRecords('ledger');
   const {documents: gatherings, status: gatheringStatus} = useGatherings();
@@ -38,7 +40,7 @@ export function useReminderSchedule(): void {
       appliedScheduleRef.current = schedule;
       notifications.replaceSchedule(schedule).catch(error => {
         appliedScheduleRef.current = null;
-        logUnexpectedError(error);
+        logBackgroundFailure('replaceSchedule', error);
       });
     }
   }, [

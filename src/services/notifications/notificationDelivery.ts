@@ -4,15 +4,16 @@ import {gatheringSource} from '../../models/gathering';
 import type {Member} from '../../models/member';
 import {EVENT_CATEGORIES, type PushMessage} from '../../models/notification';
 import {createRsvpSource} from '../../models/rsvp';
+import {logBackgroundFailure} from '../connectivity';
 import {fetchDocuments} from '../documentService';
 import type {FirebaseClient} from '../firebaseClient';
 import {prepareInstallation} from '../installationService';
+import {readLockSetting} from '../lockSettingService';
 import {openMemberStorage} from '../storage/databases';
 import type {MemberStorage} from '../storage/MemberStorage';
 import {readStoredMember} from '../storedMemberService';
 import {RecordRepository} from '../sync/RecordRepository';
 import {buildEventNotification} from './notificationContent';
-import {logUnexpectedError} from './notificationErrors';
 import {buildSchedule} from './notificationSchedule';
 
 interface DeliveryDependencies {
@@ -32,8 +33,11 @@ async function displayMessage(
     expiresAt > Date.now() &&
     (await notifications.getPermission()) === 'granted'
   ) {
+    const lockSetting = await readLockSetting(
+      await openMemberStorage(memberId),
+    );
     await notifications.displayNotification(
-      buildEventNotification(event, {isRedacted: member.biometricLock}),
+      buildEventNotification(event, {isRedacted: lockSetting.isEnabled}),
     );
   }
 }
@@ -43,10 +47,11 @@ async function refreshSchedule(
   member: Member,
   storage: MemberStorage,
 ): Promise<void> {
-  const [gatherings, rsvps, records] = await Promise.all([
+  const [gatherings, rsvps, records, lockSetting] = await Promise.all([
     fetchDocuments(firestore, gatheringSource),
     fetchDocuments(firestore, createRsvpSource(member.id)),
     RecordRepository.open(storage),
+    readLockSetting(storage),
   ]);
   const sources = {
     notifyPrefs: member.notifyPrefs,
@@ -56,7 +61,7 @@ async function refreshSchedule(
     rsvps,
   };
   await gateways.notifications.replaceSchedule(
-    buildSchedule(sources, {isRedacted: member.biometricLock}),
+    buildSchedule(sources, {isRedacted: lockSetting.isEnabled}),
   );
 }
 
@@ -64,7 +69,6 @@ async function runBackgroundFetch(
   dependencies: DeliveryDependencies,
 ): Promise<void> {
   const {notifications, push, secureStorage} = dependencies.gateways;
-  // A new installation has no permission, so it never uses a member left in the iOS keychain.
   if ((await notifications.getPermission()) !== 'granted') {
     return;
   }
@@ -91,6 +95,8 @@ export function startNotificationDelivery(
   const {gateways} = dependencies;
   gateways.push.onMessage(message => displayMessage(gateways, message));
   gateways.backgroundFetch.registerTask(() =>
-    runBackgroundFetch(dependencies).catch(logUnexpectedError),
+    runBackgroundFetch(dependencies).catch(error =>
+      logBackgroundFailure('runBackgroundFetch', error),
+    ),
   );
 }

@@ -1,7 +1,7 @@
 import type {Gateways} from '../../gateways/Gateways';
 import type {PushRecipient} from '../../gateways/PushGateway';
 import {waitForResponse} from '../request';
-import {logUnexpectedError} from './notificationErrors';
+import {logBackgroundFailure} from '../connectivity';
 
 const UNREGISTER_TIMEOUT_MS = 2000;
 
@@ -11,8 +11,10 @@ export async function stopNotifications(
   client: PushRecipient,
 ): Promise<void> {
   await waitForResponse(push.unregister(client), UNREGISTER_TIMEOUT_MS).catch(
-    logUnexpectedError,
+    error => logBackgroundFailure('unregister', error),
   );
   // Cancelling last also removes a message that was being displayed during the sign-out.
-  await notifications.cancelAllNotifications().catch(logUnexpectedError);
+  await notifications
+    .cancelAllNotifications()
+    .catch(error => logBackgroundFailure('cancelAllNotifications', error));
 }
