@@ -22,4 +22,5 @@ export type Lounge = z.infer<typeof loungeSchema>;
 export const loungeSource: DocumentSource<Lounge> = {
   collection: 'lounges',
   schema: loungeSchema,
+  isLive: true,
 };

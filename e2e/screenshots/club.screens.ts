@@ -1,0 +1,113 @@
+import {adminFirestore} from '../../dev/backend/emulatorAdmin';
+import {writeServerDocuments} from '../../dev/backend/serverData';
+import {SEED_LOGINS} from '../../dev/seed/logins';
+import {
+  buildAcademyModule,
+  buildLesson,
+  buildLetter,
+  buildLounge,
+} from '../../dev/testing/clubBuilders';
+import {createTestMember} from '../../dev/testing/testMembers';
+import {
+  findText,
+  goOffline,
+  openMenuRow,
+  pressButton,
+  signIn,
+} from '../support/appActions';
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/test';
+
+// The last test adds club content, which the others must not see.
+test.describe.configure({mode: 'default'});
+
+test('lounges', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await pressButton(page, 'Open menu');
+  await findText(page, '42%').waitFor();
+  await captureScreen(page, 'club-menu');
+  await pressButton(page, 'Places');
+  await findText(page, 'Madrid').waitFor();
+  await captureScreen(page, 'lounges');
+  await pressButton(page, 'Madrid: 3 lounges');
+  await goOffline(page);
+  await captureScreen(page, 'lounges-selected-offline');
+  await pressButton(page, 'Show all');
+  await pressButton(page, 'Expand the list');
+  await page.getByRole('button', {name: 'Show the map'}).waitFor();
+  await captureScreen(page, 'lounges-list');
+});
+
+test('academy', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await openMenuRow(page, 'Academy');
+  await findText(page, 'Up next').waitFor();
+  await captureScreen(page, 'academy');
+  await pressButton(page, 'Reading a box code');
+  await captureScreen(page, 'lesson');
+});
+
+test('a lesson completed offline', async ({page}) => {
+  await signIn(page, await createTestMember());
+  await openMenuRow(page, 'Academy');
+  await findText(page, 'Up next').waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'academy-offline');
+  await pressButton(page, 'Wrapper, binder and filler');
+  await pressButton(page, 'Mark complete');
+  await captureScreen(page, 'lesson-complete-offline');
+});
+
+test('letters', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await openMenuRow(page, 'Letters');
+  await pressButton(page, /A word about guests/);
+  await captureScreen(page, 'letter-list-and-link');
+  await pressButton(page, 'Back');
+  await pressButton(page, /On leaving a box alone/);
+  await captureScreen(page, 'letter');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'letters');
+});
+
+test.describe('with 120-character names', () => {
+  const id = 'screenshot-long-name';
+  const name = 'The Gran Salón of the Honourable Company of Rollers '
+    .repeat(3)
+    .slice(0, 120);
+  const documents = Object.entries({
+    lounges: buildLounge({id, name, city: 'Artemisa', lat: 22.81, lng: -82.76}),
+    academyModules: buildAcademyModule({id, title: name, order: 0}),
+    lessons: buildLesson({id, moduleId: id, title: name}),
+    letters: buildLetter({id, title: name}),
+  });
+
+  test.beforeEach(() =>
+    Promise.all(
+      documents.map(([collection, document]) =>
+        writeServerDocuments(collection, [document]),
+      ),
+    ),
+  );
+  test.afterEach(() =>
+    Promise.all(
+      documents.map(([collection]) =>
+        adminFirestore.doc(`${collection}/${id}`).delete(),
+      ),
+    ),
+  );
+
+  test('club content', async ({page}) => {
+    await signIn(page, SEED_LOGINS.collector);
+    await openMenuRow(page, 'Places');
+    await findText(page, 'Artemisa').waitFor();
+    await captureScreen(page, 'lounges-long-name');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Academy/);
+    await captureScreen(page, 'academy-long-name');
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Letters/);
+    await pressButton(page, /The Gran Salón/);
+    await captureScreen(page, 'letter-long-name');
+  });
+});

@@ -1,0 +1,68 @@
+// These states log warnings by design, so the tests do not use the fixture that fails on one.
+import {test, type Page} from '@playwright/test';
+import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
+import {createTestMember} from '../../dev/testing/testMembers';
+import {
+  findText,
+  goOffline,
+  openMenuRow,
+  pressButton,
+  signIn,
+} from '../support/appActions';
+import {captureScreen} from '../support/captureScreen';
+
+const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
+const MENU_ROWS = {
+  lounges: 'Places',
+  academy: 'Academy',
+  letters: 'Letters',
+  'desk-inbox': 'Desk Inbox',
+};
+
+/** Makes the page's queries of club content read `collection` instead. */
+async function redirectQueries(page: Page, collection: string) {
+  await page.route(FIRESTORE_URL_PATTERN, route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/lounges|lessons|letters|deskThreads/g, collection),
+    }),
+  );
+}
+
+async function captureEachScreen(page: Page, stateName: string, title: RegExp) {
+  await pressButton(page, 'Open menu');
+  for (const [screenName, label] of Object.entries(MENU_ROWS)) {
+    await pressButton(page, new RegExp(`^${label}`));
+    await findText(page, title).waitFor();
+    await captureScreen(page, `${screenName}-${stateName}`);
+    await pressButton(page, 'Back');
+  }
+}
+
+test('club screens with no content', async ({page}) => {
+  // No module is a valid lounge, lesson, letter or thread, so each list is empty.
+  await redirectQueries(page, 'academyModules');
+  await signIn(page, await createTestMember({role: 'staff'}));
+  await captureEachScreen(page, 'empty', /^No \w+s yet$|^Nobody is waiting$/);
+});
+
+test('club screens that cannot load', async ({page}) => {
+  await redirectQueries(page, 'unlisted');
+  await signIn(page, await createTestMember({role: 'staff'}));
+  await captureEachScreen(page, 'error', /^Could not load/);
+});
+
+test('club screens with no cache', async ({page}) => {
+  await page.route(FIRESTORE_URL_PATTERN, () => {});
+  await signIn(page, await createTestMember({role: 'staff'}));
+  for (const [screenName, label] of Object.entries(MENU_ROWS)) {
+    await page.reload();
+    await openMenuRow(page, label);
+    await captureScreen(page, `${screenName}-loading`);
+  }
+  await goOffline(page);
+  await page.reload();
+  await captureEachScreen(page, 'no-cache', /^You are offline$/);
+});

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {
+  ASTNode,
+  RenderFunction,
+  RenderRules,
+} from 'react-native-markdown-display';
+import {AppText} from '../AppText';
+
+function createViewRule(className: string): RenderFunction {
+  return (node, children) => (
+    <View key={node.key} className={className}>
+      {children}
+    </View>
+  );
+}
+
+function renderListItem(
+  node: ASTNode,
+  children: ReactNode[],
+  [list]: ASTNode[],
+): ReactNode {
+  const itemNumber = Number(list?.attributes.start ?? 1) + node.index;
+  return (
+    <View key={node.key} className="flex-row gap-2">
+      <AppText variant="reader" color="textSecondary" className="min-w-4">
+        {list?.type === 'ordered_list' ? `${itemNumber}.` : '•'}
+      </AppText>
+      <View className="flex-1 gap-2">{children}</View>
+    </View>
+  );
+}
+
+function renderCodeBlock(node: ASTNode): ReactNode {
+  return (
+    <View key={node.key} className="rounded-field bg-surface-muted px-4 py-3">
+      <AppText variant="bodyMedium">{node.content.trimEnd()}</AppText>
+    </View>
+  );
+}
+
+export const MARKDOWN_BLOCK_RULES: RenderRules = {
+  body: createViewRule('gap-4'),
+  paragraph: createViewRule(''),
+  heading1: createViewRule('pt-3'),
+  heading2: createViewRule('pt-2'),
+  heading3: createViewRule('pt-1'),
+  heading4: createViewRule(''),
+  heading5: createViewRule(''),
+  heading6: createViewRule(''),
+  blockquote: createViewRule(
+    'my-1 gap-3 border-l-2 border-primary py-0.5 pl-4',
+  ),
+  hr: createViewRule('my-3 h-px w-16 self-center bg-primary'),
+  bullet_list: createViewRule('gap-2'),
+  ordered_list: createViewRule('gap-2'),
+  list_item: renderListItem,
+  code_block: renderCodeBlock,
+  fence: renderCodeBlock,
+  table: createViewRule('mb-1'),
+  tr: createViewRule('flex-row gap-3 border-b border-border py-2.5'),
+  th: createViewRule('flex-1'),
+  td: createViewRule('flex-1'),
+};

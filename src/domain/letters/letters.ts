@@ -1,0 +1,24 @@
+import {orderBy} from 'es-toolkit/array';
+import type {CalendarDate} from '../../models/fields';
+import type {Letter} from '../../models/letter';
+
+/** Returns the letters issued on or before `today`, newest first. */
+export function listIssuedLetters(
+  letters: Letter[],
+  today: CalendarDate,
+): Letter[] {
+  return orderBy(
+    letters.filter(letter => letter.issuedOn <= today),
+    ['issuedOn', 'title'],
+    ['desc', 'asc'],
+  );
+}
+
+/** Letters issued before `memberSince` are an archive, and count as read. */
+export function isLetterUnread(
+  letter: Letter,
+  readLetterIds: ReadonlySet<string>,
+  memberSince: CalendarDate,
+): boolean {
+  return letter.issuedOn >= memberSince && !readLetterIds.has(letter.id);
+}

@@ -1,0 +1,66 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ThemedTextInput} from '../../../components/form/ThemedTextInput';
+import {Notice} from '../../../components/states/Notice';
+import {isThreadFull} from '../../../domain/desk/deskThreads';
+import {normalizeTypedText} from '../../../forms/textFields';
+import {useDiscardGuard} from '../../../hooks/app/useDiscardGuard';
+import {useSendMessage} from '../../../hooks/desk/useDeskActions';
+import type {DeskThread} from '../../../models/deskThread';
+import {messageFieldSchema} from '../deskForms';
+import {SendButton} from './SendButton';
+
+/** Keeps what was typed while `sentText` was being sent. */
+function removeSentText(draft: string, sentText: string): string {
+  const normalizedDraft = draft.normalize('NFC').trimStart();
+  return normalizedDraft.startsWith(sentText)
+    ? normalizedDraft.slice(sentText.length).trimStart()
+    : draft;
+}
+
+export function MessageComposer({thread}: {thread: DeskThread}): ReactNode {
+  const {t} = useTranslation(['desk', 'errors']);
+  const [draft, setDraft] = useState('');
+  const text = normalizeTypedText(draft);
+  const hasText = text !== '';
+  const sendAction = useSendMessage(thread.id, sentText =>
+    setDraft(currentDraft => removeSentText(currentDraft, sentText)),
+  );
+  useDiscardGuard(hasText);
+
+  function getLimitMessage(): string | undefined {
+    if (isThreadFull(thread)) {
+      return t('errors:deskThreadFull');
+    }
+    return hasText
+      ? messageFieldSchema.safeParse(text).error?.issues[0]?.message
+      : undefined;
+  }
+
+  const limitMessage = getLimitMessage();
+  const notice = limitMessage ?? sendAction.errorMessage;
+  return (
+    <>
+      {notice ? <Notice message={notice} /> : null}
+      <View className="flex-row items-end gap-2.5">
+        <View className="min-h-control flex-1 justify-center rounded-[26px] border border-border bg-surface px-4 py-1.5">
+          <ThemedTextInput
+            multiline
+            aria-label={t('thread.reply')}
+            placeholder={t('thread.reply')}
+            value={draft}
+            onChangeText={setDraft}
+            numberOfLines={hasText ? undefined : 1}
+            className="max-h-32 px-0 py-2"
+          />
+        </View>
+        <SendButton
+          isBusy={sendAction.isRunning}
+          isDisabled={!hasText || limitMessage !== undefined}
+          onPress={() => sendAction.run(text)}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Chip} from '../../../components/Chip';
+import {Divider} from '../../../components/Divider';
+import {IconButton} from '../../../components/IconButton';
+import {useSheetStyles} from '../../../components/overlays/useSheetStyles';
+import {PAGE_MARGIN} from '../../../constants/theme';
+import {useBackPress} from '../../../hooks/app/useBackPress';
+import {useBottomMargin} from '../../../hooks/app/useBottomMargin';
+import type {Lounge} from '../../../models/lounge';
+import {LoungeRow} from './LoungeRow';
+
+interface LoungeSheetProps {
+  lounges: Lounge[];
+  /** If there are any, only these are listed. */
+  selectedLounges: Lounge[];
+  collapsedHeight: number;
+  expandedHeight: number;
+  onLocate: (lounge: Lounge) => void;
+  onClearSelection: () => void;
+}
+
+export function LoungeSheet({
+  lounges,
+  selectedLounges,
+  collapsedHeight,
+  expandedHeight,
+  onLocate,
+  onClearSelection,
+}: LoungeSheetProps): ReactNode {
+  const {t} = useTranslation('lounges');
+  const sheetStyles = useSheetStyles();
+  const paddingBottom = useBottomMargin();
+  const sheetRef = useRef<BottomSheet>(null);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, expandedHeight],
+    [collapsedHeight, expandedHeight],
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isFocused = useIsFocused();
+  const hasSelection = selectedLounges.length > 0;
+
+  function collapseSheet(): void {
+    sheetRef.current?.collapse();
+  }
+
+  useBackPress(collapseSheet, isExpanded && isFocused);
+
+  function showOnMap(lounge: Lounge): void {
+    collapseSheet();
+    onLocate(lounge);
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      onChange={snapIndex => setIsExpanded(snapIndex > 0)}
+      {...sheetStyles}>
+      <View className="min-h-touch flex-row items-center gap-1 pl-5 pr-2.5">
+        <AppText
+          variant="overline"
+          role="heading"
+          aria-live="polite"
+          className="flex-1">
+          {hasSelection
+            ? t('selectedCount', {count: selectedLounges.length})
+            : t('totalCount', {count: lounges.length})}
+        </AppText>
+        {hasSelection && (
+          <Chip
+            role="button"
+            label={t('showAll')}
+            isSelected={false}
+            onPress={onClearSelection}
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon={isExpanded ? 'chevronDown' : 'chevronUp'}
+          label={isExpanded ? t('collapseList') : t('expandList')}
+          onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+        />
+      </View>
+      <BottomSheetFlatList
+        // Each selection starts at the top of its list.
+        key={selectedLounges[0]?.id}
+        data={hasSelection ? selectedLounges : lounges}
+        keyExtractor={(lounge: Lounge) => lounge.id}
+        renderItem={({item}: {item: Lounge}) => (
+          <LoungeRow lounge={item} onPress={() => showOnMap(item)} />
+        )}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={{paddingHorizontal: PAGE_MARGIN, paddingBottom}}
+      />
+    </BottomSheet>
+  );
+}
