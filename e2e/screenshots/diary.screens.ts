@@ -9,22 +9,23 @@ import {
   goOffline,
   openTab,
   pressButton,
-  pressSheetButton,
   saveQuickEntry,
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
-import {openTestDiary, setScore, shareCardImage} from '../support/diaryActions';
+import {
+  openTestDiary,
+  scrollToText,
+  setScore,
+  shareCardImage,
+} from '../support/diaryActions';
+import {pickDate} from '../support/humidorActions';
 import {test} from '../support/test';
 
 const LONG_NAME =
   'San Cristóbal de La Habana Edición Conmemorativa del Quinto Centenario Gran Reserva Cosecha 2014 Humidor Número 1519 XXL';
 const LONG_LINE =
   'Warm honey and cedar at the window while the rain came down on the square, and nobody at the table said a word until it had burned to a nub.';
-
-async function scrollToText(page, text) {
-  await findText(page, text).evaluate(element => element.scrollIntoView());
-}
 
 async function captureShareCard(page, name) {
   await pressButton(page, 'Share card');
@@ -80,6 +81,8 @@ test('full tasting', async ({page}) => {
   await pressButton(page, 'Edit');
   await findField(page, 'Vitola').waitFor();
   await captureScreen(page, 'tasting-form');
+  await scrollToText(page, 'The smoke');
+  await captureScreen(page, 'tasting-form-thirds');
   await page.getByRole('radio', {name: 'Sweet'}).click();
   await scrollToText(page, 'Flavours');
   await captureScreen(page, 'tasting-form-flavours');
@@ -90,9 +93,7 @@ test('full tasting', async ({page}) => {
 test('draft and invalid tasting', async ({page}) => {
   await openTestDiary(page, [buildFullTasting()]);
   await pressButton(page, 'Full tasting');
-  await pressButton(page, /^Date:/);
-  await findField(page, 'Picker value').fill('2099-01-01');
-  await pressSheetButton(page, 'Done');
+  await pickDate(page, 'Date', '2099-01-01');
   await setScore(page, 'Draw', 7);
   await findField(page, 'Duration in minutes').fill('900');
   await pressButton(page, 'Save');

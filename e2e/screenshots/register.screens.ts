@@ -1,6 +1,5 @@
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {
-  blockResponses,
   findText,
   goOffline,
   openTab,
@@ -9,14 +8,15 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {scrollToText} from '../support/diaryActions';
 import {test} from '../support/test';
 
 test('register list', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
   await openTab(page, 'Register');
-  await page.getByRole('searchbox').fill('partagas');
+  await page.getByRole('searchbox').fill('partagas serie');
   await captureScreen(page, 'register');
-  await pressButton(page, 'About the register');
+  await pressButton(page, 'Sources');
   await findText(page, 'Habanos S.A.').waitFor();
   await captureScreen(page, 'register-sources');
   await pressSheetButton(page, 'Done');
@@ -36,23 +36,11 @@ test('register detail', async ({page}) => {
   await page.getByRole('searchbox').fill('partagas d4');
   await pressButton(page, /^Partagás Serie D No. 4/);
   await captureScreen(page, 'register-cigar');
-  await findText(page, 'Club notes').evaluate(element =>
-    element.scrollIntoView(),
-  );
+  await scrollToText(page, 'Club notes');
   await captureScreen(page, 'register-cigar-tastings');
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('montecristo a');
   await goOffline(page);
   await pressButton(page, /^Montecristo A /);
   await captureScreen(page, 'register-cigar-offline');
-});
-
-test('register without a cache', async ({page}) => {
-  await signIn(page, SEED_LOGINS.newMember);
-  await blockResponses(page);
-  await openTab(page, 'Register');
-  await captureScreen(page, 'register-loading');
-  await goOffline(page);
-  await findText(page, 'You are offline').waitFor();
-  await captureScreen(page, 'register-offline');
 });

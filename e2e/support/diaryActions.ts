@@ -1,13 +1,11 @@
 import type {Page} from '@playwright/test';
-import {writeServerRecords} from '../../dev/backend/serverData';
-import {createTestMember} from '../../dev/testing/testMembers';
 import type {Tasting} from '../../src/models/tasting';
-import {openTab, pressButton, signIn} from './appActions';
+import {findText, openTab, pressButton, signIn} from './appActions';
+import {createMemberWithRecords} from './humidorActions';
 
 /** Signs in as a new member who has `tastings`, and opens the diary. */
 export async function openTestDiary(page: Page, tastings: Tasting[] = []) {
-  const member = await createTestMember();
-  await writeServerRecords(member.id, 'tastings', tastings);
+  const member = await createMemberWithRecords({tastings});
   await signIn(page, member);
   await openTab(page, 'Diary');
   return member;
@@ -29,4 +27,8 @@ export async function shareCardImage(page: Page) {
     () => window.fakeGateways.share.sharedFiles[0]?.base64,
   );
   return Buffer.from(await base64.jsonValue(), 'base64');
+}
+
+export async function scrollToText(page: Page, text: string) {
+  await findText(page, text).evaluate(element => element.scrollIntoView());
 }

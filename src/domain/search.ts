@@ -20,14 +20,27 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+// A search compares one query with every record, so the last split is reused.
+let lastQuery = {text: '', words: ['']};
+
+function splitQuery(normalizedQuery: string): string[] {
+  if (normalizedQuery !== lastQuery.text) {
+    lastQuery = {text: normalizedQuery, words: normalizedQuery.split(' ')};
+  }
+  return lastQuery.words;
+}
+
 /** Whether every word of `normalizedQuery` occurs in `normalizedText`, in any order. */
 export function matchesSearch(
   normalizedText: string,
   normalizedQuery: string,
 ): boolean {
-  return normalizedQuery
-    .split(' ')
-    .every(word => normalizedText.includes(word));
+  for (const word of splitQuery(normalizedQuery)) {
+    if (!normalizedText.includes(word)) {
+      return false;
+    }
+  }
+  return true;
 }
 
 export interface SearchEntry {
@@ -40,15 +53,25 @@ export interface SearchEntry {
 /** Each query word scores 1 inside a word of the name, 2 at its start and 3 as the whole word. */
 function scoreMatch(normalizedName: string, normalizedQuery: string): number {
   const paddedName = ` ${normalizedName} `;
-  return normalizedQuery
-    .split(' ')
+  return splitQuery(normalizedQuery)
     .flatMap(word => [word, ` ${word}`, ` ${word} `])
     .filter(fragment => paddedName.includes(fragment)).length;
 }
 
+/** Returns how many of the query's words, taken from its start, begin the name. */
+function countLeadingWords(
+  normalizedName: string,
+  normalizedQuery: string,
+): number {
+  const words = splitQuery(normalizedQuery);
+  return words.filter((_word, index) =>
+    normalizedName.startsWith(words.slice(0, index + 1).join(' ')),
+  ).length;
+}
+
 /**
  * Returns the entries that match `query`, best first. Among equal scores, names that start
- * with the query come first, and the order of `entries` is kept.
+ * like the query come first, and the order of `entries` is kept.
  */
 export function rankSearchMatches<T extends SearchEntry>(
   entries: T[],
@@ -60,9 +83,12 @@ export function rankSearchMatches<T extends SearchEntry>(
     .map(entry => ({
       entry,
       score: scoreMatch(entry.normalizedName, normalizedQuery),
-      isPrefix: entry.normalizedName.startsWith(normalizedQuery),
+      leadingWordCount: countLeadingWords(
+        entry.normalizedName,
+        normalizedQuery,
+      ),
     }));
-  return orderBy(matches, ['score', 'isPrefix'], ['desc', 'desc']).map(
+  return orderBy(matches, ['score', 'leadingWordCount'], ['desc', 'desc']).map(
     match => match.entry,
   );
 }

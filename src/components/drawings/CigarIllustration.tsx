@@ -7,6 +7,9 @@ import {useTheme} from '../../hooks/app/useTheme';
 
 const MM_PER_RING_GAUGE = 25.4 / 64;
 const BAND_WIDTH_MM = 13;
+const BAND_STROKE_MM = 0.9;
+// With a thinner outline, the band of a small drawing looks like a gap.
+const MIN_BAND_STROKE_PT = 1.6;
 const SEAM_SPACING_MM = 22;
 const ROBUSTO = {lengthMm: 124, ringGauge: 50};
 
@@ -82,7 +85,10 @@ export function CigarIllustration({
             height={diameter}
             fill={colors.onPrimary}
             stroke={colors.primary}
-            strokeWidth={0.9}
+            strokeWidth={Math.max(
+              BAND_STROKE_MM,
+              (MIN_BAND_STROKE_PT * lengthMm) / width,
+            )}
           />
           <Ellipse
             cx={bandStart + BAND_WIDTH_MM / 2}

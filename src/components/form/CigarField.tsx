@@ -2,7 +2,6 @@ import {useState, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
-import {getCigarDimensions} from '../../domain/register/cigarDimensions';
 import {
   findCigarOption,
   type CigarOption,
@@ -11,13 +10,12 @@ import {rankSearchMatches} from '../../domain/search';
 import {useCigarOptions} from '../../hooks/register/useCigarOptions';
 import {useRegisterCigar} from '../../hooks/register/useRegisterCigars';
 import {Chip, ChipRow} from '../Chip';
-import {CigarIllustration} from '../drawings/CigarIllustration';
+import {CigarThumbnail} from '../drawings/CigarThumbnail';
 import {CigarSuggestions} from './CigarSuggestions';
 import {TextField} from './TextField';
 
 const RECENT_CIGAR_COUNT = 6;
 const SUGGESTION_COUNT = 4;
-const DRAWING_WIDTH = 60;
 
 interface CigarValues {
   cigarName: string;
@@ -98,10 +96,7 @@ export function CigarField({
         suffix={
           linkedCigar && (
             <View className="-ml-2 pr-4">
-              <CigarIllustration
-                width={DRAWING_WIDTH}
-                {...getCigarDimensions(linkedCigar)}
-              />
+              <CigarThumbnail cigar={linkedCigar} />
             </View>
           )
         }

@@ -1,18 +1,12 @@
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {
-  getCigarDimensions,
-  scaleCigarLength,
-} from '../../domain/register/cigarDimensions';
 import type {CigarOption} from '../../domain/register/cigarOptions';
 import {joinDetails} from '../../i18n/formatting';
 import {AppText} from '../AppText';
 import {Divider} from '../Divider';
-import {CigarIllustration} from '../drawings/CigarIllustration';
+import {CigarThumbnail} from '../drawings/CigarThumbnail';
 import {Icon} from '../Icon';
-
-const MAX_DRAWING_WIDTH = 96;
 
 interface CigarSuggestionsProps {
   options: CigarOption[];
@@ -48,15 +42,7 @@ export function CigarSuggestions({
                 )}
               </AppText>
             </View>
-            {option.cigar && (
-              <CigarIllustration
-                width={scaleCigarLength(
-                  option.cigar.lengthMm,
-                  MAX_DRAWING_WIDTH,
-                )}
-                {...getCigarDimensions(option.cigar)}
-              />
-            )}
+            {option.cigar && <CigarThumbnail cigar={option.cigar} />}
           </Pressable>
           <Divider />
         </Fragment>

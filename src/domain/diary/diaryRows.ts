@@ -1,9 +1,16 @@
 import type {Tasting} from '../../models/tasting';
 import {matchesSearch, normalizeSearchText} from '../search';
 
-export type DiaryRow =
-  | {type: 'month'; key: string; monthStart: number}
-  | {type: 'tasting'; key: string; tasting: Tasting};
+interface MonthHeading {
+  id: string;
+  monthStart: number;
+}
+
+export type DiaryRow = MonthHeading | Tasting;
+
+export function isMonthHeading(row: DiaryRow): row is MonthHeading {
+  return 'monthStart' in row;
+}
 
 // Records are immutable, so each version is normalized once.
 const searchTextCache = new WeakMap<Tasting, string>();
@@ -49,9 +56,9 @@ export function buildDiaryRows(tastings: Tasting[]): DiaryRow[] {
     if (tasting.takenAt < monthStart) {
       const date = new Date(tasting.takenAt);
       monthStart = new Date(date.getFullYear(), date.getMonth(), 1).getTime();
-      rows.push({type: 'month', key: `month-${monthStart}`, monthStart});
+      rows.push({id: `month-${monthStart}`, monthStart});
     }
-    rows.push({type: 'tasting', key: tasting.id, tasting});
+    rows.push(tasting);
   }
   return rows;
 }

@@ -47,7 +47,7 @@ function buildDiaryOption({
 
 /**
  * Returns each cigar once: those of `tastings`, which must be sorted newest first, and then
- * the rest of the register. A register cigar has the register's spelling.
+ * the rest of the register, shortest name first. A register cigar has the register's spelling.
  */
 export function buildCigarOptions(
   tastings: Tasting[],
@@ -62,9 +62,9 @@ export function buildCigarOptions(
       const entry = entriesByNameKey.get(option.nameKey);
       return entry ? buildRegisterOption(entry, true) : option;
     });
-  const registerOptions = entries.map(entry =>
-    buildRegisterOption(entry, false),
-  );
+  const registerOptions = entries
+    .map(entry => buildRegisterOption(entry, false))
+    .sort((first, second) => first.cigarName.length - second.cigarName.length);
   return uniqBy(
     [...diaryOptions, ...registerOptions],
     option => option.nameKey,

@@ -1,10 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  useDeferredValue,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SearchField} from '../../components/form/SearchField';
 import {IconButton} from '../../components/IconButton';
@@ -16,7 +11,7 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {LoadFallback} from '../../components/states/LoadFallback';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import type {DiaryRow} from '../../domain/diary/diaryRows';
+import {isMonthHeading, type DiaryRow} from '../../domain/diary/diaryRows';
 import {useDiaryRows} from '../../hooks/diary/useDiaryRows';
 import {useTastings} from '../../hooks/diary/useTastings';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
@@ -27,10 +22,10 @@ import {TastingCard} from './components/TastingCard';
 import {TastingDraftCards} from './components/TastingDraftCards';
 
 function renderRow({item}: {item: DiaryRow}): ReactElement {
-  return item.type === 'month' ? (
+  return isMonthHeading(item) ? (
     <SectionHeading title={formatDate(item.monthStart, 'monthYear')} />
   ) : (
-    <TastingCard tasting={item.tasting} />
+    <TastingCard tasting={item} />
   );
 }
 
@@ -61,26 +56,25 @@ function TastingList({tastings}: {tastings: Tasting[]}): ReactNode {
   const {t} = useTranslation('diary');
   const loadState = useRecordsLoadState();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const rows = useDiaryRows(tastings, deferredQuery);
+  const rows = useDiaryRows(tastings, query);
 
   return (
     <ListContent
       data={rows}
       renderItem={renderRow}
-      keyExtractor={row => row.key}
-      getItemType={row => row.type}
+      keyExtractor={row => row.id}
+      getItemType={row => (isMonthHeading(row) ? 'month' : 'tasting')}
       onRefresh={loadState.refresh}
       header={
         <>
           {loadState.isOffline && <OfflineBanner content="records" />}
           <SearchField label={t('search')} query={query} onChange={setQuery} />
           <EntryButtons />
-          <TastingDraftCards />
+          {query === '' && <TastingDraftCards />}
         </>
       }
       ListEmptyComponent={
-        <NoResultsState query={deferredQuery} onClear={() => setQuery('')} />
+        <NoResultsState query={query} onClear={() => setQuery('')} />
       }
     />
   );

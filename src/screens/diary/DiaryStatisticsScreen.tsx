@@ -8,8 +8,8 @@ import {HeroCard} from '../../components/HeroCard';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {LoadFallback} from '../../components/states/LoadFallback';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {RecordsFallback} from '../../components/states/RecordsFallback';
 import {
   calculateDiaryStatistics,
   STATISTICS_MIN_TASTING_COUNT,
@@ -78,20 +78,15 @@ export function DiaryStatisticsScreen(): ReactNode {
 
   return (
     <StackScreen title={t('statistics.title')}>
-      <ScrollContent onRefresh={loadState.refresh}>
-        {statistics && loadState.isOffline && (
-          <OfflineBanner content="records" />
-        )}
-        {statistics ? (
+      {statistics ? (
+        <ScrollContent onRefresh={loadState.refresh}>
+          {loadState.isOffline && <OfflineBanner content="records" />}
           <StatisticsCards statistics={statistics} />
-        ) : (
-          <LoadFallback
-            state={loadState}
-            subject={t('subject')}
-            skeletonHeights={SKELETON_HEIGHTS}
-          />
-        )}
-        {!statistics && loadState.status === 'ready' && (
+        </ScrollContent>
+      ) : (
+        <RecordsFallback
+          subject={t('subject')}
+          skeletonHeights={SKELETON_HEIGHTS}>
           <EmptyState
             icon="chart"
             title={t('statistics.thresholdTitle', {
@@ -102,8 +97,8 @@ export function DiaryStatisticsScreen(): ReactNode {
             })}>
             <EntryButtons />
           </EmptyState>
-        )}
-      </ScrollContent>
+        </RecordsFallback>
+      )}
     </StackScreen>
   );
 }

@@ -49,7 +49,12 @@ function TastingHeadline({tasting}: {tasting: Tasting}): ReactNode {
           {tasting.cigarName}
         </AppText>
       </View>
-      <RatingStars rating={tasting.rating} size={19} />
+      <View className="flex-row items-center justify-between gap-3">
+        <RatingStars rating={tasting.rating} size={19} />
+        <AppText variant="caption">
+          {t('detail.time', {time: formatDate(tasting.takenAt, 'time')})}
+        </AppText>
+      </View>
       {tasting.line ? (
         <AppText variant="quotation">
           {t('quotation', {line: tasting.line})}

@@ -24,6 +24,7 @@ import type {LoadState} from '../../hooks/content/loadState';
 import {useCigarMarks} from '../../hooks/register/useCigarMarks';
 import {useRegisterCigars} from '../../hooks/register/useRegisterCigars';
 import {useRegisterIndex} from '../../hooks/register/useRegisterIndex';
+import {CaptionButton} from './components/CaptionButton';
 import {RegisterFilterBar} from './components/RegisterFilterBar';
 import {RegisterRow} from './components/RegisterRow';
 import {SourcesButton} from './components/SourcesButton';
@@ -96,14 +97,12 @@ function RegisterList({loadState}: {loadState: LoadState}): ReactNode {
               }
               onChange={setFilters}
             />
-            <View className="flex-row items-center">
-              <AppText variant="overline" aria-live="polite" className="flex-1">
+            <View className="flex-row flex-wrap items-center gap-x-4">
+              <AppText variant="overline" aria-live="polite" className="grow">
                 {t('resultCount', {count: matches.length})}
               </AppText>
               {hasSelectedFilters(filters) && (
-                <Button
-                  isCompact
-                  variant="text"
+                <CaptionButton
                   label={t('filters.clear')}
                   onPress={() =>
                     setFilters({...EMPTY_FILTERS, query: filters.query})

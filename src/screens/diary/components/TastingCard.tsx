@@ -36,7 +36,7 @@ export function TastingCard({
       className="gap-2">
       <View>
         <View className="flex-row gap-3">
-          <AppText variant="heading" numberOfLines={2} className="flex-1">
+          <AppText variant="heading" numberOfLines={3} className="flex-1">
             {title}
           </AppText>
           <View className="pt-1.5">

@@ -5,7 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {FactRow} from '../../../components/FactRow';
 import {SCORE_NAMES, type Scores} from '../../../domain/diary/scores';
-import {formatDate, joinDetails} from '../../../i18n/formatting';
+import {joinDetails} from '../../../i18n/formatting';
 import type {Tasting} from '../../../models/tasting';
 
 export function ScoresCard({scores}: {scores: Scores}): ReactNode {
@@ -31,19 +31,18 @@ export function ScoresCard({scores}: {scores: Scores}): ReactNode {
 
 export function TastingFactsCard({tasting}: {tasting: Tasting}): ReactNode {
   const {t} = useTranslation('diary');
-  const {takenAt, durationMin, vitola, drink} = tasting;
+  const {drink, durationMin, vitola} = tasting;
   const facts = [
-    {label: t('form.time'), value: formatDate(takenAt, 'time')},
+    {label: t('form.drink'), value: drink ?? ''},
     {
       label: t('detail.duration'),
       value: durationMin ? t('detail.minutes', {minutes: durationMin}) : '',
     },
     {label: t('form.vitola'), value: vitola ?? ''},
-    {label: t('form.drink'), value: drink ?? ''},
-  ];
-  return (
+  ].filter(fact => fact.value !== '');
+  return facts.length > 0 ? (
     <Card>
-      <FactRow facts={facts.filter(fact => fact.value !== '')} />
+      <FactRow facts={facts} />
     </Card>
-  );
+  ) : null;
 }

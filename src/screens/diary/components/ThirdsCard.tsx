@@ -51,13 +51,10 @@ function ThirdsNotes({thirds}: {thirds: [string, string, string]}): ReactNode {
   );
 }
 
-/** The cigar above the notes on each third. Renders nothing if neither its size nor the notes are known. */
+/** The cigar above the notes on each third. */
 export function ThirdsCard({tasting}: {tasting: Tasting}): ReactNode {
   const width = useCardContentWidth();
   const dimensions = useTastingDimensions(tasting);
-  if (!dimensions && !tasting.thirds) {
-    return null;
-  }
   return (
     <Card>
       {/* Mirrored, so that the foot, which burns first, is on the left. */}

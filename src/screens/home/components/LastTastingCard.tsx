@@ -4,42 +4,26 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
 import {RatingStars} from '../../../components/RatingStars';
-import {SkeletonList} from '../../../components/states/SkeletonList';
 import {SyncMark} from '../../../components/SyncMark';
 import {useToday} from '../../../hooks/app/useClock';
 import {useTastings} from '../../../hooks/diary/useTastings';
-import {useRecordsLoadState} from '../../../hooks/records/useSync';
 import {formatRelativeDay, joinDetails} from '../../../i18n/formatting';
 import type {Tasting} from '../../../models/tasting';
 import {TastingDraftCards} from '../../diary/components/TastingDraftCards';
+import {NoRecordsCard} from './NoRecordsCard';
 
 function NoTastingCard(): ReactNode {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
-  const {status} = useRecordsLoadState();
-
-  if (status === 'loading') {
-    return <SkeletonList cardHeights={[98]} />;
-  }
-  if (status !== 'ready') {
-    return (
-      <Card className="gap-1.5">
-        <AppText variant="overline">{t('diary')}</AppText>
-        <AppText color="textSecondary">{t('diaryUnavailable')}</AppText>
-      </Card>
-    );
-  }
   return (
-    <Card onPress={() => navigation.navigate('QuickEntry')}>
-      <View className="flex-row items-center justify-between pb-1.5">
-        <AppText variant="overline">{t('diary')}</AppText>
-        <Icon name="chevronRight" size={16} />
-      </View>
-      <AppText variant="heading">{t('firstTasting.title')}</AppText>
-      <AppText variant="caption">{t('firstTasting.message')}</AppText>
-    </Card>
+    <NoRecordsCard
+      overline={t('diary')}
+      title={t('firstTasting.title')}
+      message={t('firstTasting.message')}
+      unavailableMessage={t('diaryUnavailable')}
+      onPress={() => navigation.navigate('QuickEntry')}
+    />
   );
 }
 

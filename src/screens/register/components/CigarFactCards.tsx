@@ -28,8 +28,8 @@ export function CigarFactCards({cigar}: {cigar: RegisterCigar}): ReactNode {
         <Divider />
         <FactRow
           facts={[
-            {label: t('fields.vitola'), value: cigar.vitola || unknownText},
             {label: t('fields.wrapper'), value: cigar.wrapper || unknownText},
+            {label: t('fields.vitola'), value: cigar.vitola || unknownText},
             {label: t('fields.factory'), value: cigar.factory || unknownText},
           ]}
         />

@@ -3,13 +3,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Divider} from '../../../components/Divider';
-import {CigarIllustration} from '../../../components/drawings/CigarIllustration';
+import {CardSegment} from '../../../components/CardSegment';
+import {CigarThumbnail} from '../../../components/drawings/CigarThumbnail';
 import {Icon} from '../../../components/Icon';
-import {
-  getCigarDimensions,
-  scaleCigarLength,
-} from '../../../domain/register/cigarDimensions';
 import {MARK_NAMES} from '../../../domain/register/marks';
 import type {RegisterEntry} from '../../../domain/register/registerIndex';
 import {useCardContentWidth} from '../../../hooks/app/useCardContentWidth';
@@ -20,6 +16,7 @@ import {MARK_ICONS} from '../markIcons';
 
 const STRENGTH_BAR_HEIGHTS = [8, 12, 16];
 const STRENGTH_COLUMN_WIDTH = 36;
+const MAX_DRAWING_WIDTH = 290;
 
 function StrengthBars({strength}: {strength: Strength}): ReactNode {
   const strengthIndex = strengthSchema.options.indexOf(strength);
@@ -52,7 +49,10 @@ export function RegisterRow({
 }: RegisterRowProps): ReactNode {
   const {t} = useTranslation('register');
   const navigation = useNavigation();
-  const maxDrawingWidth = useCardContentWidth() - STRENGTH_COLUMN_WIDTH;
+  const maxDrawingWidth = Math.min(
+    useCardContentWidth() - STRENGTH_COLUMN_WIDTH,
+    MAX_DRAWING_WIDTH,
+  );
   const markNames = MARK_NAMES.filter(markName => mark?.[markName]);
   const sizeText = joinDetails(
     cigar.vitola,
@@ -60,8 +60,7 @@ export function RegisterRow({
   );
 
   return (
-    <View
-      className={`bg-surface px-4 ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <Pressable
         role="button"
         aria-label={joinDetails(
@@ -73,7 +72,7 @@ export function RegisterRow({
         onPress={() =>
           navigation.navigate('RegisterCigar', {cigarId: cigar.id})
         }
-        className="py-3.5 active:opacity-60">
+        className="pb-2.5 pt-3 active:opacity-60">
         <View className="flex-row gap-3">
           <AppText variant="heading" numberOfLines={2} className="flex-1">
             {fullName}
@@ -90,15 +89,11 @@ export function RegisterRow({
           </View>
         </View>
         <AppText variant="caption">{sizeText}</AppText>
-        <View className="flex-row items-center justify-between pt-2">
-          <CigarIllustration
-            width={scaleCigarLength(cigar.lengthMm, maxDrawingWidth)}
-            {...getCigarDimensions(cigar)}
-          />
+        <View className="mt-1 h-7 flex-row items-center justify-between">
+          <CigarThumbnail cigar={cigar} maxWidth={maxDrawingWidth} />
           <StrengthBars strength={cigar.strength} />
         </View>
       </Pressable>
-      {!isLast && <Divider />}
-    </View>
+    </CardSegment>
   );
 }

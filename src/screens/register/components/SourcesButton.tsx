@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/overlays/Sheet';
+import {CaptionButton} from './CaptionButton';
 
 /** Opens the credits for the register's data. */
 export function SourcesButton(): ReactNode {
@@ -13,10 +13,8 @@ export function SourcesButton(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        variant="plain"
-        icon="info"
-        label={t('sources.title')}
+      <CaptionButton
+        label={t('sources.open')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {Pressable} from 'react-native';
+import {AppText} from '../../../components/AppText';
+
+/** A minor action beside the result count. */
+export function CaptionButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="min-h-touch min-w-touch justify-center active:opacity-60">
+      <AppText variant="captionMedium" className="underline">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
