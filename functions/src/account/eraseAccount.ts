@@ -1,8 +1,11 @@
 import {chunk} from 'es-toolkit/array';
 import {FirebaseAuthError} from 'firebase-admin/auth';
 import type {DocumentSnapshot, Query} from 'firebase-admin/firestore';
+import {createRsvpSource} from '../../../src/models/rsvp';
+import {parseDocuments} from '../../../src/services/parseDocuments';
 import {auth, firestore} from '../adminApp';
 import {releaseMemberSeats} from '../gatherings/releaseMemberSeats';
+import {commitToGatherings} from '../gatherings/rsvpQueries';
 import {buildOwnerQuery, OWNED_COLLECTIONS} from './memberQueries';
 
 const QUERY_PAGE_SIZE = 5000;
@@ -14,18 +17,33 @@ export const ERASURE_TIMEOUT_SECONDS = 540;
 export const deletionRequests = firestore.collection('accountDeletions');
 
 async function deleteDocuments(snapshots: DocumentSnapshot[]): Promise<void> {
-  const batch = firestore.batch();
-  snapshots.forEach(snapshot => batch.delete(snapshot.ref));
-  await batch.commit();
+  await Promise.all(
+    chunk(snapshots, DELETE_BATCH_SIZE).map(page => {
+      const batch = firestore.batch();
+      page.forEach(snapshot => batch.delete(snapshot.ref));
+      return batch.commit();
+    }),
+  );
 }
 
 async function deleteQueryResults(query: Query): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const {docs} = await query.select().limit(QUERY_PAGE_SIZE).get();
-    await Promise.all(chunk(docs, DELETE_BATCH_SIZE).map(deleteDocuments));
+    await deleteDocuments(docs);
     hasMore = docs.length === QUERY_PAGE_SIZE;
   }
+}
+
+async function deleteRsvps(memberId: string): Promise<void> {
+  const {docs} = await buildOwnerQuery('rsvps', memberId).get();
+  const rsvps = parseDocuments(
+    createRsvpSource(memberId),
+    docs.map(snapshot => ({...snapshot.data(), id: snapshot.id})),
+  );
+  await deleteDocuments(docs);
+  // A reply that committed after releaseMemberSeats would hold a seat that no RSVP records.
+  await commitToGatherings(rsvps, {type: 'erase', memberId});
 }
 
 async function deleteAuthUser(userId: string): Promise<void> {
@@ -45,7 +63,11 @@ async function deleteAuthUser(userId: string): Promise<void> {
 export async function eraseAccount(memberId: string): Promise<void> {
   await releaseMemberSeats(memberId);
   for (const collection of OWNED_COLLECTIONS) {
-    await deleteQueryResults(buildOwnerQuery(collection, memberId));
+    if (collection === 'rsvps') {
+      await deleteRsvps(memberId);
+    } else {
+      await deleteQueryResults(buildOwnerQuery(collection, memberId));
+    }
   }
   await firestore.doc(`members/${memberId}`).delete();
   await deleteAuthUser(memberId);
