@@ -1,6 +1,7 @@
 import {
   FieldValue,
   Timestamp,
+  type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import {
@@ -29,32 +30,51 @@ function isRecipient(
   );
 }
 
+function getReference(eventId: string, memberId: string): DocumentReference {
+  return firestore.doc(`notifications/${eventId}_${memberId}`);
+}
+
+/** An account deletion can finish between the read of `recipients` and the write of their documents. */
+async function deleteOrphanedNotifications(
+  recipients: DocumentSnapshot[],
+  eventId: string,
+): Promise<void> {
+  const members = await firestore.getAll(
+    ...recipients.map(member => member.ref),
+    {fieldMask: ['status']},
+  );
+  await Promise.all(
+    members
+      .filter(member => member.get('status') !== 'active')
+      .map(member => getReference(eventId, member.id).delete()),
+  );
+}
+
 /** An existing document is left unchanged, because a new `createdAt` would deliver it again. */
 async function createMissingNotifications(
   members: DocumentSnapshot[],
   {eventId, event, expiresAt}: NotificationRequest,
 ): Promise<void> {
-  const memberIds = members
-    .filter(member => isRecipient(member, event))
-    .map(member => member.id);
-  if (memberIds.length === 0) {
+  const recipients = members.filter(member => isRecipient(member, event));
+  if (recipients.length === 0) {
     return;
   }
   const snapshots = await firestore.getAll(
-    ...memberIds.map(id => firestore.doc(`notifications/${eventId}_${id}`)),
+    ...recipients.map(member => getReference(eventId, member.id)),
   );
   const batch = firestore.batch();
-  snapshots.forEach((snapshot, index) => {
-    if (!snapshot.exists) {
-      batch.create(snapshot.ref, {
-        memberId: memberIds[index],
+  recipients
+    .filter((_member, index) => !snapshots[index]?.exists)
+    .forEach(member =>
+      batch.create(getReference(eventId, member.id), {
+        memberId: member.id,
         event,
         createdAt: FieldValue.serverTimestamp(),
         expiresAt: Timestamp.fromMillis(expiresAt),
-      });
-    }
-  });
+      }),
+    );
   await batch.commit();
+  await deleteOrphanedNotifications(recipients, eventId);
 }
 
 export async function notifyMember(

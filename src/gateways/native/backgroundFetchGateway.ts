@@ -12,7 +12,7 @@ export const backgroundFetchGateway: BackgroundFetchGateway = {
       BackgroundFetch.finish(taskId);
     }
 
-    // Android uses the headless task once the app's activity has been closed.
+    // Android runs the headless task, and iOS the callbacks of configure().
     BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) =>
       timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
     );
