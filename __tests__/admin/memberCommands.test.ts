@@ -186,11 +186,11 @@ describe('list-members', () => {
 
     expect(rows).toContainEqual([
       username,
-      'Ana Ruiz',
       '-',
       'member',
       'suspended',
       '2019-03-12',
+      'Ana Ruiz',
     ]);
   });
 });

@@ -4,7 +4,7 @@ import {contentDateSchema} from '../../src/models/fields';
 import type {Project} from './project';
 
 const MAX_USERS_PER_LOOKUP = 100;
-const COLUMN_TITLES = ['USERNAME', 'NAME', 'SEAT', 'ROLE', 'STATUS', 'SINCE'];
+const COLUMN_TITLES = ['USERNAME', 'SEAT', 'ROLE', 'STATUS', 'SINCE', 'NAME'];
 
 async function fetchUsernames(
   auth: Auth,
@@ -54,11 +54,11 @@ export async function listMembers({
     .map(member =>
       [
         usernames.get(member.id),
-        member.get('displayName'),
         member.get('seatNumber'),
         member.get('role'),
         member.get('status'),
         contentDateSchema.safeParse(member.get('memberSince')).data,
+        member.get('displayName'),
       ].map(value => String(value ?? '-')),
     )
     .sort(([first = ''], [second = '']) => first.localeCompare(second));
