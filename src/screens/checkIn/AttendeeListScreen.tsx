@@ -22,7 +22,7 @@ import {GatheringFallback} from '../gatherings/components/GatheringFallback';
 import {AttendanceCard} from './components/AttendanceCard';
 import {AttendeeRow} from './components/AttendeeRow';
 
-const SKELETON_HEIGHTS = [126, 68, 68, 68, 68];
+const SKELETON_HEIGHTS = [126, 72, 72, 72, 72];
 
 function RowGap(): ReactNode {
   return <View className="h-2" />;

@@ -1,10 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import type {IconName} from '../../components/icons';
+import {DetailRow} from '../../components/DetailRow';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {RowGroup} from '../../components/ListRow';
@@ -21,26 +18,6 @@ import {
 import {ReplySection} from './components/ReplySection';
 
 const SKELETON_HEIGHTS = [110, 110, 250];
-
-interface DetailRowProps {
-  icon: IconName;
-  label: string;
-  value: string;
-}
-
-function DetailRow({icon, label, value}: DetailRowProps): ReactNode {
-  return (
-    <View accessible className="min-h-touch flex-row items-center gap-3 py-2.5">
-      <Icon name={icon} size={20} isFilled />
-      <AppText color="textSecondary" className="max-w-[40%]">
-        {label}
-      </AppText>
-      <AppText variant="bodyMedium" className="flex-1 text-right">
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 export function GatheringDetailScreen({
   navigation,

@@ -7,7 +7,7 @@ import {encodePassCode} from '../../../domain/gatherings/pass';
 import {useMaximumBrightness} from '../../../hooks/gatherings/useMaximumBrightness';
 
 const MAX_HEIGHT_RATIO = 0.38;
-// A reader needs a margin of 4 modules, and a pass code is at least 29 modules wide.
+// A reader needs a margin of at least 4 modules, and a pass code is at least 29 modules wide.
 const QUIET_ZONE_RATIO = 4.2 / 29;
 
 export function PassCode({passToken}: {passToken: string}): ReactNode {
