@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit/math';
+import {adminFirestore} from '../../dev/backend/emulatorAdmin';
 import {writeServerDocuments} from '../../dev/backend/serverData';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {
@@ -77,4 +78,5 @@ test('desk inbox', async ({page}) => {
   await pressButton(page, /About the cabinet/);
   await findField(page, 'Write a reply').waitFor();
   await captureScreen(page, 'desk-thread-full');
+  await adminFirestore.doc('deskThreads/screenshot-full-thread').delete();
 });

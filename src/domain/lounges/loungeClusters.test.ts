@@ -1,5 +1,5 @@
 import {buildLounge} from '../../../dev/testing/clubBuilders';
-import {clusterLounges, sortLounges} from './loungeClusters';
+import {clusterLounges, listCities, sortLounges} from './loungeClusters';
 
 const lounges = [
   buildLounge({id: 'london1'}),
@@ -24,6 +24,16 @@ describe('clusterLounges', () => {
     );
 
     expect(cluster.lounges).toHaveLength(25);
+  });
+});
+
+describe('listCities', () => {
+  it('starts with the city that has the most lounges', () => {
+    const cities = listCities(
+      ['Geneva', '', 'Madrid', 'Madrid'].map(city => buildLounge({city})),
+    );
+
+    expect(cities).toEqual(['Madrid', 'Geneva']);
   });
 });
 

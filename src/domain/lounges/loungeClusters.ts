@@ -1,4 +1,4 @@
-import {sortBy, uniq} from 'es-toolkit/array';
+import {countBy, sortBy} from 'es-toolkit/array';
 import Supercluster from 'supercluster';
 import type {Lounge} from '../../models/lounge';
 import {normalizeSearchText} from '../search';
@@ -25,8 +25,11 @@ export function sortLounges(lounges: Lounge[]): Lounge[] {
   );
 }
 
+/** Returns the distinct cities, starting with the one that has the most lounges. */
 export function listCities(lounges: Lounge[]): string[] {
-  return uniq(lounges.map(lounge => lounge.city)).filter(city => city !== '');
+  const cities = lounges.map(lounge => lounge.city).filter(city => city !== '');
+  const loungeCounts = Object.entries(countBy(cities, city => city));
+  return sortBy(loungeCounts, [([, count]) => -count]).map(([city]) => city);
 }
 
 /** Groups the lounges whose pins would overlap at `zoom`. */

@@ -13,8 +13,12 @@ import {toMapCamera, toMapRegion} from '../../domain/lounges/mapRegion';
 import type {MapViewProps} from '../MapView';
 
 const TILE_URL_TEMPLATE = `file://${encodeURI(MainBundlePath)}/tiles/{z}/{x}/{y}.png`;
-// MapKit limits zoom by the camera's distance in metres. This is near CAMERA_MAX_ZOOM in Europe.
-const CAMERA_ZOOM_RANGE = {minCenterCoordinateDistance: 1_500_000};
+// MapKit limits zoom by the camera's distance in metres. The minimum is near CAMERA_MAX_ZOOM in Europe.
+// The library passes an omitted maximum as 0, so it is set beyond the whole map.
+const CAMERA_ZOOM_RANGE = {
+  minCenterCoordinateDistance: 1_500_000,
+  maxCenterCoordinateDistance: 200_000_000,
+};
 
 export function NativeMapView({
   size,

@@ -19,7 +19,7 @@ export function LoungeRow({lounge, onPress}: LoungeRowProps): ReactNode {
   const details = joinDetails(lounge.city, lounge.hours);
   return (
     <View className="gap-2 py-3">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
         <Pressable
           role="button"
           accessibilityHint={t('locateHint')}
