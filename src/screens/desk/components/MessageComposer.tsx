@@ -51,7 +51,7 @@ export function MessageComposer({thread}: {thread: DeskThread}): ReactNode {
             placeholder={t('thread.reply')}
             value={draft}
             onChangeText={setDraft}
-            numberOfLines={hasText ? undefined : 1}
+            numberOfLines={draft === '' ? 1 : undefined}
             className="max-h-32 px-0 py-2"
           />
         </View>
