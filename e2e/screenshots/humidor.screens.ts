@@ -1,3 +1,4 @@
+import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {buildLedgerEntry} from '../../dev/testing/builders';
 import {buildHumidorRecords} from '../../dev/testing/humidorBuilders';
@@ -17,7 +18,6 @@ import {
   openNewBoxForm,
 } from '../support/humidorActions';
 import {test} from '../support/test';
-import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 
 const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
 const LONG_NAME = 'Edición Regional Gran Bretaña Reserva del Milenio '
@@ -78,6 +78,7 @@ test('box form', async ({page}) => {
   await findField(page, 'Quantity').fill('501');
   await findField(page, 'Price').fill('1,250');
   await pressButton(page, 'Save');
+  await findField(page, 'Location').scrollIntoViewIfNeeded();
   await captureScreen(page, 'box-form-invalid');
 });
 

@@ -32,7 +32,7 @@ function createResponder(status, body) {
   return (_request, response) => response.writeHead(status).end(body);
 }
 
-function redirectOnce(request, response) {
+function sendRedirect(request, response) {
   const status = request.url === '/moved' ? 200 : 307;
   response.writeHead(status, {Location: '/moved'}).end(VALID_BODY);
 }
@@ -62,7 +62,7 @@ describe('requestCoffeePairings', () => {
     ['a wrong key', handleCoffeeRequest, {apiKey: 'wrong'}],
     ['a timeout', () => {}, {timeoutMs: 50}],
     ['an error status', createResponder(500, VALID_BODY), {}],
-    ['a redirect', redirectOnce, {}],
+    ['a redirect', sendRedirect, {}],
     ['a body that is not JSON', createResponder(200, '<html>'), {}],
     ['a coffee without a name', createResponder(200, '{"pairings":[{}]}'), {}],
     ['too few pairings', createResponder(200, '{"pairings":[]}'), {}],

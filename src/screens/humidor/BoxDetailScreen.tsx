@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -19,6 +20,7 @@ import {BoxMenu} from './components/BoxMenu';
 import {BoxOverview} from './components/BoxOverview';
 import {LedgerEntryRow} from './components/LedgerEntryRow';
 import {MissingBoxScreen} from './components/MissingBoxScreen';
+import {PurchaseCard} from './components/PurchaseCard';
 import type {StockOperation} from './stockForm';
 
 export function BoxDetailScreen({
@@ -89,11 +91,14 @@ export function BoxDetailScreen({
           </CardSegment>
         )}
         ListFooterComponent={
-          box.decoded.year === null ? null : (
-            <AppText variant="caption" className="text-center">
-              {t('code.credits')}
-            </AppText>
-          )
+          <View className="gap-3">
+            <PurchaseCard box={box} />
+            {box.decoded.year !== null && (
+              <AppText variant="caption" className="text-center">
+                {t('code.credits')}
+              </AppText>
+            )}
+          </View>
         }
       />
     </StackScreen>

@@ -27,7 +27,7 @@ export function HumidorScreen(): ReactNode {
         <NoBoxesState
           title={t('empty.title')}
           message={t('empty.message')}
-          header={<HumidorShortcuts />}
+          footer={<HumidorShortcuts />}
         />
       ) : (
         <BoxList inventory={inventory} />

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -8,14 +8,34 @@ import {
 } from '../../../components/form/CigarField';
 import {FieldRow} from '../../../components/form/FieldRow';
 import {TextField} from '../../../components/form/TextField';
+import {TextFieldWithChips} from '../../../components/form/TextFieldWithChips';
 import {QUANTITY_RANGE} from '../../../constants/limits';
+import {listUsedValues} from '../../../domain/humidor/boxNames';
+import {useRecords} from '../../../hooks/records/useRecords';
 import {useRegisterCigars} from '../../../hooks/register/useRegisterCigars';
 import type {BoxFormInput} from '../boxForm';
 import {BoxCodeField} from './BoxCodeField';
 import {CalendarDateField} from './CalendarDateField';
 import {CountField} from './CountField';
 import {ReadyDateFields} from './ReadyDateFields';
-import {SuggestedTextField} from './SuggestedTextField';
+
+const SUGGESTION_COUNT = 8;
+
+/** Offers the values of the member's other boxes. */
+function SuggestedTextField({name}: {name: 'line' | 'location'}): ReactNode {
+  const {t} = useTranslation('humidor', {keyPrefix: 'form'});
+  const boxes = useRecords('boxes');
+  const usedValues = useMemo(() => listUsedValues(boxes, name), [boxes, name]);
+  return (
+    <TextFieldWithChips
+      name={name}
+      label={t(name)}
+      placeholder={t(`${name}Placeholder`)}
+      autoCorrect={false}
+      suggestions={usedValues.slice(0, SUGGESTION_COUNT)}
+    />
+  );
+}
 
 /** The form comes from the enclosing FormProvider. */
 export function BoxFields({isNewBox}: {isNewBox: boolean}): ReactNode {

@@ -10,7 +10,6 @@ import {getShortCigarName} from '../../../domain/humidor/boxNames';
 import type {InventoryItem} from '../../../domain/humidor/stock';
 import {joinDetails} from '../../../i18n/formatting';
 import {BoxCodeCard} from './BoxCodeCard';
-import {PurchaseCard} from './PurchaseCard';
 import {StockCard} from './StockCard';
 
 const LONG_NAME_LENGTH = 48;
@@ -58,7 +57,6 @@ export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
         )}
       </StockCard>
       {box.boxCode !== '' && <BoxCodeCard boxCode={box.boxCode} />}
-      <PurchaseCard box={box} />
     </>
   );
 }

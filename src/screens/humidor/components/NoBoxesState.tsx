@@ -10,12 +10,12 @@ interface NoBoxesStateProps {
   title: string;
   message: string;
   icon?: IconName;
-  header?: ReactNode;
+  footer?: ReactNode;
   skeletonHeights?: number[];
 }
 
 export function NoBoxesState({
-  header,
+  footer,
   skeletonHeights,
   ...emptyStateProps
 }: NoBoxesStateProps): ReactNode {
@@ -23,7 +23,6 @@ export function NoBoxesState({
   const navigation = useNavigation();
   return (
     <RecordsFallback subject={t('subject')} skeletonHeights={skeletonHeights}>
-      {header}
       <EmptyState {...emptyStateProps}>
         <Button
           icon="add"
@@ -31,6 +30,7 @@ export function NoBoxesState({
           onPress={() => navigation.navigate('BoxForm')}
         />
       </EmptyState>
+      {footer}
     </RecordsFallback>
   );
 }
