@@ -92,3 +92,17 @@ test('the register opens from its cache after an offline restart', async ({
   await expect(findText(page, 'Bolívar Belicosos Finos')).toBeVisible();
   await expect(findText(page, 'Offline')).toBeVisible();
 });
+
+test('dragging along a score slider sets the score', async ({page}) => {
+  await openTestDiary(page);
+  await pressButton(page, 'Full tasting');
+  const slider = page.getByRole('slider', {name: 'Draw'});
+  await slider.hover();
+  const {x, y, width, height} = await slider.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.85, y + height / 2, {steps: 5});
+  await page.mouse.up();
+
+  await expect(slider).toHaveAttribute('aria-valuetext', '9 out of 10');
+});

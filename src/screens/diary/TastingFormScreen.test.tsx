@@ -108,6 +108,17 @@ describe('TastingFormScreen', () => {
     ]);
   });
 
+  it('fills the cigar of a chosen box', async () => {
+    const {user, pressControl} = await renderForm({records: {boxes, ledger}});
+    await pressControl(/^From your humidor/);
+
+    await user.press(screen.getByText('Partagás Serie D No. 4'));
+
+    expect(screen.getByLabelText('Cigar')).toHaveDisplayValue(
+      'Partagás Serie D No. 4',
+    );
+  });
+
   it('keeps the draft when the box is out of stock', async () => {
     const {pressControl, listDrafts} = await renderForm({
       params: {boxId: 'box'},
