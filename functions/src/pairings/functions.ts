@@ -1,1 +1,1 @@
-export {};
+export {getCoffeePairings} from './getCoffeePairings';
