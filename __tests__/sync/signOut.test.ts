@@ -1,7 +1,10 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {EMULATOR_APP_CONFIG} from '../../dev/backend/emulatorSettings';
 import {readServerRecords} from '../../dev/backend/serverData';
-import {createFakeGateways} from '../../dev/fakes/fakeGateways';
+import {createFakeBiometricsGateway} from '../../dev/fakes/fakeBiometricsGateway';
+import {createFakeNotificationGateway} from '../../dev/fakes/fakeNotificationGateway';
+import {createFakePushGateway} from '../../dev/fakes/fakePushGateway';
+import {createFakeSecureStorageGateway} from '../../dev/fakes/fakeSecureStorageGateway';
 import {createMemoryDeviceStorage} from '../../dev/fakes/fakeState';
 import {TEST_PASSWORD} from '../../dev/seed/logins';
 import {buildTasting} from '../../dev/testing/builders';
@@ -14,12 +17,25 @@ import {createSessionStore} from '../../src/store/sessionStore';
 let firebase;
 let sessionStore;
 
+/** createFakeGateways imports React Native components, which this Jest project cannot load. */
+function createSessionGateways() {
+  const deviceStorage = createMemoryDeviceStorage();
+  const biometrics = createFakeBiometricsGateway(deviceStorage);
+  return {
+    biometrics,
+    secureStorage: createFakeSecureStorageGateway(deviceStorage, biometrics),
+    notifications: createFakeNotificationGateway(deviceStorage),
+    push: createFakePushGateway(deviceStorage),
+    share: {removeTemporaryFiles: async () => {}},
+  };
+}
+
 beforeEach(() => {
   firebase = createSignedOutClient();
   sessionStore = createSessionStore({
     config: EMULATOR_APP_CONFIG,
     firebase,
-    gateways: createFakeGateways(createMemoryDeviceStorage()),
+    gateways: createSessionGateways(),
   });
 });
 
