@@ -1,4 +1,5 @@
 import {parseArgs} from 'node:util';
+import {ADMIN_ENVIRONMENT} from './backend/adminEnvironment';
 import {LOOPBACK_HOST} from './backend/emulatorSettings';
 import {requireFreePorts} from './launcher/prerequisites';
 import {runLauncher, startService} from './launcher/services';
@@ -21,6 +22,16 @@ function startFunctionsBuild(): Promise<void> {
       '--log-level=info',
     ],
     readyPattern: /watching for changes/,
+  });
+}
+
+function startScheduler(): Promise<void> {
+  return startService({
+    name: 'scheduler',
+    command: 'tsx',
+    commandArguments: ['dev/backend/runScheduledFunctions.ts'],
+    readyPattern: /Running scheduled functions/,
+    environment: ADMIN_ENVIRONMENT,
   });
 }
 
@@ -77,6 +88,7 @@ runLauncher(async () => {
   console.log('Starting the bundlers');
   await Promise.all([
     startFunctionsBuild(),
+    startScheduler(),
     startPreview(),
     isMetroEnabled && startMetro(isLanEnabled),
   ]);
