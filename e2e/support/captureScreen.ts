@@ -1,6 +1,8 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {PNG} from 'pngjs';
+import {findHues, findInaccessibleControls} from './screenAudit';
+import {setTextScale} from './textScale';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const GAP = 16;
@@ -13,15 +15,19 @@ const VARIANTS = [
   {phone: REGULAR_PHONE, colorScheme: 'dark'},
   {phone: SMALL_PHONE, colorScheme: 'dark'},
   {phone: SMALL_PHONE, colorScheme: 'light'},
+  {phone: REGULAR_PHONE, colorScheme: 'light', textScale: 2},
 ];
 
-async function applyVariant(page: Page, {phone, colorScheme}) {
+async function applyVariant(page: Page, {phone, colorScheme, textScale = 1}) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: phone.insets,
   });
   await page.setViewportSize({width: phone.width, height: phone.height});
   await page.emulateMedia({colorScheme});
+  // React renders the new size and scheme in the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await setTextScale(page, textScale);
 }
 
 /** Captures until two consecutive frames are equal. A skeleton never settles, hence the limit. */
@@ -37,7 +43,10 @@ async function captureSettledFrame(page: Page) {
   return PNG.sync.read(frame);
 }
 
-/** Writes one image of the current screen in light and dark, at 390×844 and 320×568. */
+/**
+ * Writes one image of the current screen in light and dark, at 390×844 and 320×568, and
+ * at 200% text size. Fails the test for a hue, or a control that is unnamed or too small.
+ */
 export async function captureScreen(page: Page, name: string) {
   const width = VARIANTS.reduce(
     (total, {phone}) => total + phone.width + GAP,
@@ -55,6 +64,13 @@ export async function captureScreen(page: Page, name: string) {
     x += frame.width + GAP;
   }
   await applyVariant(page, VARIANTS[0]);
+  expect
+    .soft(await findInaccessibleControls(page), `controls of ${name}`)
+    .toEqual([]);
+  expect.soft(await findHues(page), `hues of ${name}`).toEqual([]);
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-  writeFileSync(`${OUTPUT_DIRECTORY}/${name}.png`, PNG.sync.write(image));
+  writeFileSync(
+    `${OUTPUT_DIRECTORY}/${name}.png`,
+    PNG.sync.write(image, {filterType: 1, deflateLevel: 3}),
+  );
 }
