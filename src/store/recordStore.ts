@@ -21,6 +21,13 @@ function readUnsyncedStates(
   );
 }
 
+function hasSameItems(first: unknown[], second: unknown[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((item, index) => item === second[index])
+  );
+}
+
 /** Publishes immutable snapshots of `repository` for React. */
 export function createRecordStore(
   repository: RecordRepository,
@@ -42,7 +49,11 @@ export function createRecordStore(
     for (const collection of new Set(
       writtenRecords.map(record => record.collection),
     )) {
-      lists = {...lists, [collection]: repository.listRecords(collection)};
+      const records = repository.listRecords(collection);
+      // An acknowledged upload changes no record, so the values derived from its list stay cached.
+      if (!hasSameItems(records, lists[collection])) {
+        lists = {...lists, [collection]: records};
+      }
     }
     store.setState({lists, unsyncedStates: readUnsyncedStates(repository)});
   });

@@ -1,4 +1,5 @@
 import type {Tasting} from '../../models/tasting';
+import {memoizeByIdentity} from '../memoizeByIdentity';
 import {matchesSearch, normalizeSearchText} from '../search';
 
 interface MonthHeading {
@@ -13,19 +14,12 @@ export function isMonthHeading(row: DiaryRow): row is MonthHeading {
 }
 
 // Records are immutable, so each version is normalized once.
-const searchTextCache = new WeakMap<Tasting, string>();
-
-function getSearchText(tasting: Tasting): string {
-  let searchText = searchTextCache.get(tasting);
-  if (searchText === undefined) {
-    const {cigarName, place, line, drink, thirds, flavours} = tasting;
-    searchText = normalizeSearchText(
+const getSearchText = memoizeByIdentity(
+  ({cigarName, place, line, drink, thirds, flavours}: Tasting) =>
+    normalizeSearchText(
       [cigarName, place, line, drink, ...(thirds ?? []), ...flavours].join(' '),
-    );
-    searchTextCache.set(tasting, searchText);
-  }
-  return searchText;
-}
+    ),
+);
 
 /** Small enough for one call of indexTastings to fit in a frame. */
 export const INDEX_BATCH_SIZE = 100;

@@ -1,10 +1,11 @@
-import {useMemo} from 'react';
 import {sortTastingsNewestFirst} from '../../domain/diary/diaryRows';
+import {memoizeByIdentity} from '../../domain/memoizeByIdentity';
 import type {Tasting} from '../../models/tasting';
 import {useRecords} from '../records/useRecords';
 
-/** Returns the member's tastings, newest first. */
+const getSortedTastings = memoizeByIdentity(sortTastingsNewestFirst);
+
+/** Returns the member's tastings, newest first. All components share one sorted array. */
 export function useTastings(): Tasting[] {
-  const tastings = useRecords('tastings');
-  return useMemo(() => sortTastingsNewestFirst(tastings), [tastings]);
+  return getSortedTastings(useRecords('tastings'));
 }

@@ -1,11 +1,12 @@
-import {useMemo} from 'react';
+import {memoizeByIdentity} from '../../domain/memoizeByIdentity';
 import {
   buildRegisterIndex,
   type RegisterEntry,
 } from '../../domain/register/registerIndex';
 import {useRegisterCigars} from './useRegisterCigars';
 
+const getRegisterIndex = memoizeByIdentity(buildRegisterIndex);
+
 export function useRegisterIndex(): RegisterEntry[] {
-  const {documents} = useRegisterCigars();
-  return useMemo(() => buildRegisterIndex(documents), [documents]);
+  return getRegisterIndex(useRegisterCigars().documents);
 }
