@@ -5,6 +5,7 @@ import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import ArrowUp2 from 'iconsax-react-native/dist/esm/ArrowUp2';
 import Book from 'iconsax-react-native/dist/esm/Book';
+import Bookmark from 'iconsax-react-native/dist/esm/Bookmark';
 import Box from 'iconsax-react-native/dist/esm/Box';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import CalendarAdd from 'iconsax-react-native/dist/esm/CalendarAdd';
@@ -42,7 +43,6 @@ import ProfileCircle from 'iconsax-react-native/dist/esm/ProfileCircle';
 import Refresh2 from 'iconsax-react-native/dist/esm/Refresh2';
 import RotateLeft from 'iconsax-react-native/dist/esm/RotateLeft';
 import Routing from 'iconsax-react-native/dist/esm/Routing';
-import Save2 from 'iconsax-react-native/dist/esm/Save2';
 import Scan from 'iconsax-react-native/dist/esm/Scan';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
@@ -57,7 +57,7 @@ import Trash from 'iconsax-react-native/dist/esm/Trash';
 
 export const ICONS = {
   add: Add,
-  bookmark: Save2,
+  bookmark: Bookmark,
   box: Box,
   calendar: Calendar,
   calendarAdd: CalendarAdd,

@@ -64,6 +64,13 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactNode {
   const bottom = useBottomMargin();
   const sideMargin = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 4 : 18;
+
+  function selectTab({key, name}: {key: string; name: string}): void {
+    // On this event, the list of an already selected tab scrolls to the top.
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -88,7 +95,7 @@ export function FloatingTabBar({
               size: 22,
             })}
             isSelected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => selectTab(route)}
           />
         );
       })}

@@ -1,6 +1,11 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useRef, type ReactNode} from 'react';
+import {Keyboard, View} from 'react-native';
 import {useContentInsets} from '../../hooks/app/useContentInsets';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -25,11 +30,15 @@ export function ListContent<T>({
 }: ListContentProps<T>): ReactNode {
   const contentInsets = useContentInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<T>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       contentContainerStyle={contentInsets}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={CONTENT_POSITION}
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={

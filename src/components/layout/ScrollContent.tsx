@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import {CARD_GAP} from '../../constants/theme';
 import {useContentInsets} from '../../hooks/app/useContentInsets';
@@ -16,8 +17,11 @@ export function ScrollContent({
 }: ScrollContentProps): ReactNode {
   const contentInsets = useContentInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
+      ref={scrollRef}
       contentContainerStyle={[contentInsets, {gap: CARD_GAP, flexGrow: 1}]}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled">

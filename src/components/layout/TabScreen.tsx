@@ -9,36 +9,46 @@ import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
 import {AppText} from '../AppText';
 import {BandLogo} from '../drawings/BandLogo';
 import {IconButton} from '../IconButton';
+import {BottomFade} from './BottomFade';
 import {ScreenStatusBar} from './ScreenStatusBar';
+
+const CONTENT_PADDING = 16;
 
 interface TabScreenProps {
   /** Without a title, the header shows the logo. */
   title?: string;
   /** Buttons before the menu button. */
   actions?: ReactNode;
+  /** The main action. It stays above the tab bar. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 export function TabScreen({
   title,
   actions,
+  footer,
   children,
 }: TabScreenProps): ReactNode {
   const {t} = useTranslation('navigation');
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
+  // How far the content scrolls behind the tab bar.
+  const tabBarOverlap = footer ? 0 : TAB_BAR_HEIGHT / 2;
   const contentInsets = useMemo(
     () => ({
-      paddingTop: 16,
-      paddingBottom: bottomMargin + TAB_BAR_HEIGHT + 16,
+      paddingTop: CONTENT_PADDING,
+      paddingBottom: CONTENT_PADDING + tabBarOverlap,
       paddingHorizontal: PAGE_MARGIN,
     }),
-    [bottomMargin],
+    [tabBarOverlap],
   );
 
   return (
-    <View className="flex-1 bg-background">
+    <View
+      className="flex-1 bg-background"
+      style={{paddingBottom: bottomMargin + TAB_BAR_HEIGHT - tabBarOverlap}}>
       <ScreenStatusBar />
       <View
         className="flex-row items-center gap-2 rounded-b-sheet bg-surface px-5 pb-3.5"
@@ -60,9 +70,13 @@ export function TabScreen({
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       </View>
-      <ContentInsetsContext value={contentInsets}>
-        {children}
-      </ContentInsetsContext>
+      <View className="flex-1">
+        <ContentInsetsContext value={contentInsets}>
+          {children}
+        </ContentInsetsContext>
+        <BottomFade height={contentInsets.paddingBottom} />
+      </View>
+      {footer && <View className="px-5 pb-3">{footer}</View>}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ConfirmationContext,
@@ -36,6 +36,10 @@ export function ConfirmationProvider({
       }),
     [],
   );
+
+  // A request that is replaced before its answer would leave its caller busy forever.
+  const resolveRequest = confirmation?.resolve;
+  useEffect(() => () => resolveRequest?.('cancel'), [resolveRequest]);
 
   function submitAnswer(choice: Choice): void {
     if (confirmation) {

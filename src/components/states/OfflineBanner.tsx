@@ -4,11 +4,13 @@ import {View} from 'react-native';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 
-/** `content` is `cached` for club content and `records` for the member's own records. */
+/** `cached` is club content, and `records` the member's own records. */
+export type OfflineContent = 'cached' | 'records';
+
 export function OfflineBanner({
   content = 'cached',
 }: {
-  content?: 'cached' | 'records';
+  content?: OfflineContent;
 }): ReactNode {
   const {t} = useTranslation();
   return (

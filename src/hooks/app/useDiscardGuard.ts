@@ -7,10 +7,7 @@ import {useConfirmation} from './useConfirmation';
  * Asks before the member leaves a form while `hasUnsavedChanges` is true.
  * Returns the function that closes the form after a save, without asking.
  */
-export function useDiscardGuard(
-  hasUnsavedChanges: boolean,
-  onDiscard?: () => void,
-): () => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -27,7 +24,6 @@ export function useDiscardGuard(
       if (!isConfirmed) {
         return;
       }
-      onDiscard?.();
     }
     navigation.dispatch(data.action);
   });

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SearchField} from '../../components/form/SearchField';
 import {ListContent} from '../../components/layout/ListContent';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {SectionHeading} from '../../components/SectionHeading';
 import {EmptyState} from '../../components/states/EmptyState';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {
@@ -60,20 +59,16 @@ function AttendeeList({summary}: {summary: GatheringSummary}): ReactNode {
 
   if (attendees.length === 0) {
     return (
-      <ScrollContent onRefresh={loadState.refresh}>
-        <LoadFallback
-          state={loadState}
-          subject={t('subject')}
-          skeletonHeights={SKELETON_HEIGHTS}
+      <ContentFallback
+        state={loadState}
+        subject={t('subject')}
+        skeletonHeights={SKELETON_HEIGHTS}>
+        <EmptyState
+          icon="people"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
         />
-        {loadState.status === 'ready' && (
-          <EmptyState
-            icon="people"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-          />
-        )}
-      </ScrollContent>
+      </ContentFallback>
     );
   }
   return (

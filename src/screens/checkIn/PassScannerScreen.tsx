@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {ThemeScope} from '../../components/ThemeScope';
 import {useGatheringSummaries} from '../../hooks/gatherings/useGatheringSummaries';
 import {NoGatheringsState} from '../gatherings/components/NoGatheringsState';
@@ -21,14 +20,12 @@ export function PassScannerScreen(): ReactNode {
         <PassScanner summaries={openSummaries} defaultSummary={nextSummary} />
       ) : (
         <StackScreen title={t('title')}>
-          <ScrollContent>
-            <LoadFallback
-              state={loadState}
-              subject={t('gatherings:subject')}
-              skeletonHeights={SKELETON_HEIGHTS}
-            />
-            {loadState.status === 'ready' && <NoGatheringsState />}
-          </ScrollContent>
+          <ContentFallback
+            state={loadState}
+            subject={t('gatherings:subject')}
+            skeletonHeights={SKELETON_HEIGHTS}>
+            <NoGatheringsState />
+          </ContentFallback>
         </StackScreen>
       )}
     </ThemeScope>

@@ -4,14 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {RecordsFallback} from '../../components/states/RecordsFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {SAFE_RANGES} from '../../domain/conditions/safeRanges';
 import {useRecords} from '../../hooks/records/useRecords';
+import {useRecordsLoadState} from '../../hooks/records/useSync';
 import {ReadingList} from './components/ReadingList';
 
 export function ConditionsScreen(): ReactNode {
   const {t} = useTranslation('conditions');
   const navigation = useNavigation();
+  const loadState = useRecordsLoadState();
   const readings = useRecords('readings');
   return (
     <StackScreen
@@ -23,13 +25,17 @@ export function ConditionsScreen(): ReactNode {
         />
       }>
       {readings.length === 0 ? (
-        <RecordsFallback subject={t('subject')} skeletonHeights={[208, 208]}>
+        <ContentFallback
+          state={loadState}
+          offlineContent="records"
+          subject={t('subject')}
+          skeletonHeights={[208, 208]}>
           <EmptyState
             icon="drop"
             title={t('emptyTitle')}
             message={t('emptyMessage', {replace: SAFE_RANGES})}
           />
-        </RecordsFallback>
+        </ContentFallback>
       ) : (
         <ReadingList readings={readings} />
       )}

@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {SearchField} from '../../components/form/SearchField';
 import {IconButton} from '../../components/IconButton';
 import {ListContent} from '../../components/layout/ListContent';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {SectionHeading} from '../../components/SectionHeading';
 import {EmptyState} from '../../components/states/EmptyState';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {isMonthHeading, type DiaryRow} from '../../domain/diary/diaryRows';
@@ -32,23 +31,21 @@ function renderRow({item}: {item: DiaryRow}): ReactElement {
 function EmptyDiary(): ReactNode {
   const {t} = useTranslation('diary');
   const loadState = useRecordsLoadState();
-  if (loadState.status !== 'ready') {
-    return (
-      <ScrollContent>
-        <EntryButtons />
-        <TastingDraftCards />
-        <LoadFallback state={loadState} subject={t('subject')} />
-      </ScrollContent>
-    );
-  }
   return (
-    <ScrollContent onRefresh={loadState.refresh}>
-      {loadState.isOffline && <OfflineBanner content="records" />}
-      <TastingDraftCards />
+    <ContentFallback
+      state={loadState}
+      subject={t('subject')}
+      offlineContent="records"
+      header={
+        <>
+          {loadState.status !== 'ready' && <EntryButtons />}
+          <TastingDraftCards />
+        </>
+      }>
       <EmptyState title={t('empty.title')} message={t('empty.message')}>
         <EntryButtons />
       </EmptyState>
-    </ScrollContent>
+    </ContentFallback>
   );
 }
 

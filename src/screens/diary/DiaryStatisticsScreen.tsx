@@ -9,7 +9,7 @@ import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {RecordsFallback} from '../../components/states/RecordsFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {
   calculateDiaryStatistics,
   STATISTICS_MIN_TASTING_COUNT,
@@ -84,7 +84,9 @@ export function DiaryStatisticsScreen(): ReactNode {
           <StatisticsCards statistics={statistics} />
         </ScrollContent>
       ) : (
-        <RecordsFallback
+        <ContentFallback
+          state={loadState}
+          offlineContent="records"
           subject={t('subject')}
           skeletonHeights={SKELETON_HEIGHTS}>
           <EmptyState
@@ -97,7 +99,7 @@ export function DiaryStatisticsScreen(): ReactNode {
             })}>
             <EntryButtons />
           </EmptyState>
-        </RecordsFallback>
+        </ContentFallback>
       )}
     </StackScreen>
   );

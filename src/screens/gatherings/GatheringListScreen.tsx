@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {AvatarButton} from '../../components/AvatarButton';
 import {DisclosureHeading} from '../../components/DisclosureHeading';
 import {ListContent} from '../../components/layout/ListContent';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {
   hasOpenOffer,
@@ -56,11 +55,7 @@ function GatheringListContent(): ReactNode {
   const isList = viewMode === 'list';
 
   if (loadState.status !== 'ready') {
-    return (
-      <ScrollContent>
-        <LoadFallback state={loadState} subject={t('subject')} />
-      </ScrollContent>
-    );
+    return <ContentFallback state={loadState} subject={t('subject')} />;
   }
   // Only past gatherings accumulate, so they are the virtualized rows.
   return (

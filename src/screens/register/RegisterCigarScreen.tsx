@@ -6,12 +6,11 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {ListContent} from '../../components/layout/ListContent';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {ListRow, RowGroup} from '../../components/ListRow';
 import {SectionHeading} from '../../components/SectionHeading';
 import {EmptyState} from '../../components/states/EmptyState';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {filterTastingsByCigar} from '../../domain/diary/cigarGroups';
 import {calculateAverageRating} from '../../domain/diary/statistics';
@@ -115,22 +114,18 @@ function MissingCigar({loadState}: {loadState: LoadState}): ReactNode {
   const {t} = useTranslation('register');
   const openTab = useOpenTab();
   return (
-    <ScrollContent>
-      <LoadFallback
-        state={loadState}
-        subject={t('subject')}
-        skeletonHeights={SKELETON_HEIGHTS}
-      />
-      {loadState.status === 'ready' && (
-        <EmptyState title={t('missing.title')} message={t('missing.message')}>
-          <Button
-            variant="outlined"
-            label={t('missing.action')}
-            onPress={() => openTab('Register')}
-          />
-        </EmptyState>
-      )}
-    </ScrollContent>
+    <ContentFallback
+      state={loadState}
+      subject={t('subject')}
+      skeletonHeights={SKELETON_HEIGHTS}>
+      <EmptyState title={t('missing.title')} message={t('missing.message')}>
+        <Button
+          variant="outlined"
+          label={t('missing.action')}
+          onPress={() => openTab('Register')}
+        />
+      </EmptyState>
+    </ContentFallback>
   );
 }
 

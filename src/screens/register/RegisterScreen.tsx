@@ -6,10 +6,9 @@ import {AvatarButton} from '../../components/AvatarButton';
 import {Button} from '../../components/Button';
 import {SearchField} from '../../components/form/SearchField';
 import {ListContent} from '../../components/layout/ListContent';
-import {ScrollContent} from '../../components/layout/ScrollContent';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {LoadFallback} from '../../components/states/LoadFallback';
+import {ContentFallback} from '../../components/states/ContentFallback';
 import {NoResultsState} from '../../components/states/NoResultsState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {
@@ -128,19 +127,16 @@ function EmptyRegister({loadState}: {loadState: LoadState}): ReactNode {
   const {t} = useTranslation('register');
   const refreshAction = useAction(loadState.refresh);
   return (
-    <ScrollContent>
-      <LoadFallback state={loadState} subject={t('subject')} />
-      {loadState.status === 'ready' && (
-        <EmptyState title={t('empty.title')} message={t('empty.message')}>
-          <Button
-            variant="outlined"
-            label={t('empty.action')}
-            onPress={refreshAction.run}
-            isBusy={refreshAction.isRunning}
-          />
-        </EmptyState>
-      )}
-    </ScrollContent>
+    <ContentFallback state={loadState} subject={t('subject')}>
+      <EmptyState title={t('empty.title')} message={t('empty.message')}>
+        <Button
+          variant="outlined"
+          label={t('empty.action')}
+          onPress={refreshAction.run}
+          isBusy={refreshAction.isRunning}
+        />
+      </EmptyState>
+    </ContentFallback>
   );
 }
 

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
-import {ScrollContent} from '../../../components/layout/ScrollContent';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {LoadFallback} from '../../../components/states/LoadFallback';
+import {ContentFallback} from '../../../components/states/ContentFallback';
 import type {LoadState} from '../../../hooks/content/loadState';
 import {useOpenTab} from '../../../navigation/useOpenTab';
 
@@ -19,31 +18,23 @@ export function GatheringFallback({
 }: GatheringFallbackProps): ReactNode {
   const {t} = useTranslation('gatherings');
   const openTab = useOpenTab();
+  // Offline, the gathering may be newer than the cache.
+  const isUnverified = loadState.status === 'ready' && loadState.isOffline;
   return (
-    <ScrollContent>
-      {loadState.status === 'ready' && !loadState.isOffline ? (
-        <EmptyState
-          icon="calendar"
-          title={t('missing.title')}
-          message={t('missing.message')}>
-          <Button
-            variant="outlined"
-            label={t('missing.action')}
-            onPress={() => openTab('Gatherings')}
-          />
-        </EmptyState>
-      ) : (
-        <LoadFallback
-          // Offline, the gathering may be newer than the cache.
-          state={
-            loadState.status === 'ready'
-              ? {...loadState, status: 'offline'}
-              : loadState
-          }
-          subject={t('subject')}
-          skeletonHeights={skeletonHeights}
+    <ContentFallback
+      state={isUnverified ? {...loadState, status: 'offline'} : loadState}
+      subject={t('subject')}
+      skeletonHeights={skeletonHeights}>
+      <EmptyState
+        icon="calendar"
+        title={t('missing.title')}
+        message={t('missing.message')}>
+        <Button
+          variant="outlined"
+          label={t('missing.action')}
+          onPress={() => openTab('Gatherings')}
         />
-      )}
-    </ScrollContent>
+      </EmptyState>
+    </ContentFallback>
   );
 }

@@ -3,15 +3,20 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {StackScreen} from '../../../components/layout/StackScreen';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {RecordsFallback} from '../../../components/states/RecordsFallback';
+import {ContentFallback} from '../../../components/states/ContentFallback';
+import {useRecordsLoadState} from '../../../hooks/records/useSync';
 import {useOpenTab} from '../../../navigation/useOpenTab';
 
 export function MissingBoxScreen(): ReactNode {
   const {t} = useTranslation('humidor');
   const openTab = useOpenTab();
+  const loadState = useRecordsLoadState();
   return (
     <StackScreen>
-      <RecordsFallback subject={t('subject')}>
+      <ContentFallback
+        state={loadState}
+        offlineContent="records"
+        subject={t('subject')}>
         <EmptyState
           icon="box"
           title={t('detail.missingTitle')}
@@ -22,7 +27,7 @@ export function MissingBoxScreen(): ReactNode {
             onPress={() => openTab('Humidor')}
           />
         </EmptyState>
-      </RecordsFallback>
+      </ContentFallback>
     </StackScreen>
   );
 }

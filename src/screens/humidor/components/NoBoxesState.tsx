@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import type {IconName} from '../../../components/icons';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {RecordsFallback} from '../../../components/states/RecordsFallback';
+import {ContentFallback} from '../../../components/states/ContentFallback';
+import {useRecordsLoadState} from '../../../hooks/records/useSync';
 
 interface NoBoxesStateProps {
   title: string;
@@ -21,8 +22,13 @@ export function NoBoxesState({
 }: NoBoxesStateProps): ReactNode {
   const {t} = useTranslation('humidor');
   const navigation = useNavigation();
+  const loadState = useRecordsLoadState();
   return (
-    <RecordsFallback subject={t('subject')} skeletonHeights={skeletonHeights}>
+    <ContentFallback
+      state={loadState}
+      offlineContent="records"
+      subject={t('subject')}
+      skeletonHeights={skeletonHeights}>
       <EmptyState {...emptyStateProps}>
         <Button
           icon="add"
@@ -31,6 +37,6 @@ export function NoBoxesState({
         />
       </EmptyState>
       {footer}
-    </RecordsFallback>
+    </ContentFallback>
   );
 }
