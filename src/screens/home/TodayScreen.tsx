@@ -11,8 +11,11 @@ import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {getDayPeriod} from '../../domain/dayPeriod';
 import {getFirstName} from '../../domain/memberName';
 import {useCurrentMinute} from '../../hooks/app/useClock';
+import {mergeLoadStates} from '../../hooks/content/loadState';
+import {useGatheringSummaries} from '../../hooks/gatherings/useGatheringSummaries';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
 import {useMember} from '../../hooks/session/useSession';
+import {TastingDraftCards} from '../diary/components/TastingDraftCards';
 import {LastTastingCard} from './components/LastTastingCard';
 import {NextGatheringCard} from './components/NextGatheringCard';
 import {ReadyBoxesCard} from './components/ReadyBoxesCard';
@@ -21,26 +24,34 @@ export function TodayScreen(): ReactNode {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const member = useMember();
-  const loadState = useRecordsLoadState();
+  const gatherings = useGatheringSummaries();
+  const loadState = mergeLoadStates(
+    useRecordsLoadState(),
+    gatherings.loadState,
+  );
   const dayPeriod = getDayPeriod(new Date(useCurrentMinute()).getHours());
 
   return (
-    <TabScreen actions={<AvatarButton />}>
-      <ScrollContent onRefresh={loadState.refresh}>
-        <AppText variant="title" role="heading">
-          {t(`greeting.${dayPeriod}`, {name: getFirstName(member.displayName)})}
-        </AppText>
-        {loadState.isOffline && <OfflineBanner content="records" />}
-        <NextGatheringCard />
-        <ReadyBoxesCard />
-        <LastTastingCard />
-        <CompactSeatCard onPress={() => navigation.navigate('Seat')} />
+    <TabScreen
+      actions={<AvatarButton />}
+      footer={
         <Button
           variant="outlined"
           icon="flash"
           label={t('quickEntry')}
           onPress={() => navigation.navigate('QuickEntry')}
         />
+      }>
+      <ScrollContent onRefresh={loadState.refresh}>
+        <AppText variant="title" role="heading">
+          {t(`greeting.${dayPeriod}`, {name: getFirstName(member.displayName)})}
+        </AppText>
+        {loadState.isOffline && <OfflineBanner content="records" />}
+        <TastingDraftCards maxCount={1} />
+        <NextGatheringCard {...gatherings} />
+        <ReadyBoxesCard />
+        <LastTastingCard />
+        <CompactSeatCard onPress={() => navigation.navigate('Seat')} />
       </ScrollContent>
     </TabScreen>
   );

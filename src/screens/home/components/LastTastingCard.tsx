@@ -10,7 +10,6 @@ import {useToday} from '../../../hooks/app/useClock';
 import {useTastings} from '../../../hooks/diary/useTastings';
 import {formatRelativeDay, joinDetails} from '../../../i18n/formatting';
 import type {Tasting} from '../../../models/tasting';
-import {TastingDraftCards} from '../../diary/components/TastingDraftCards';
 import {NoRecordsCard} from './NoRecordsCard';
 
 function NoTastingCard(): ReactNode {
@@ -61,13 +60,7 @@ function SavedTastingCard({tasting}: {tasting: Tasting}): ReactNode {
   );
 }
 
-/** The latest tasting, below the latest draft if there is one. */
 export function LastTastingCard(): ReactNode {
   const [tasting] = useTastings();
-  return (
-    <>
-      <TastingDraftCards maxCount={1} />
-      {tasting ? <SavedTastingCard tasting={tasting} /> : <NoTastingCard />}
-    </>
-  );
+  return tasting ? <SavedTastingCard tasting={tasting} /> : <NoTastingCard />;
 }

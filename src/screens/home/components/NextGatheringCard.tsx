@@ -11,7 +11,7 @@ import {
 } from '../../../domain/gatherings/gatheringSummaries';
 import {hasConfirmedSeat, isPassOpen} from '../../../domain/gatherings/pass';
 import {useCurrentMinute} from '../../../hooks/app/useClock';
-import {useGatheringSummaries} from '../../../hooks/gatherings/useGatheringSummaries';
+import type {LoadState} from '../../../hooks/content/loadState';
 import {formatRelativeDay, joinDetails} from '../../../i18n/formatting';
 import {useOpenTab} from '../../../navigation/useOpenTab';
 import {GatheringHeroCard} from '../../gatherings/components/GatheringHeroCard';
@@ -69,10 +69,15 @@ function UpcomingGatheringCard({
   );
 }
 
-export function NextGatheringCard(): ReactNode {
+export function NextGatheringCard({
+  summaries,
+  loadState,
+}: {
+  summaries: GatheringSummary[];
+  loadState: LoadState;
+}): ReactNode {
   const {t} = useTranslation('gatherings');
   const openTab = useOpenTab();
-  const {summaries, loadState} = useGatheringSummaries();
   const nextSummary = summaries.find(summary => !summary.closureReason);
 
   if (loadState.status === 'loading') {
@@ -91,10 +96,10 @@ export function NextGatheringCard(): ReactNode {
   }
   return (
     <>
-      <OfferCards summaries={summaries} />
       {!hasOpenOffer(nextSummary) && (
         <UpcomingGatheringCard summary={nextSummary} />
       )}
+      <OfferCards summaries={summaries} />
     </>
   );
 }

@@ -1,12 +1,11 @@
-import type {ComponentProps, ReactNode} from 'react';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {SkeletonList} from '../../../components/states/SkeletonList';
 import {useRecordsLoadState} from '../../../hooks/records/useSync';
-import {PromptCard} from './PromptCard';
+import {PromptCard, type PromptCardProps} from './PromptCard';
 
-interface NoRecordsCardProps extends ComponentProps<typeof PromptCard> {
-  /** Replaces `title` and `message` if the first sync has failed. */
+interface NoRecordsCardProps extends PromptCardProps {
+  /** Replaces `message` if the first sync has failed. */
   unavailableMessage: string;
 }
 
@@ -15,16 +14,18 @@ export function NoRecordsCard({
   unavailableMessage,
   ...promptProps
 }: NoRecordsCardProps): ReactNode {
+  const {t} = useTranslation('home');
   const {status} = useRecordsLoadState();
   if (status === 'loading') {
     return <SkeletonList cardHeights={[98]} />;
   }
   if (status !== 'ready') {
     return (
-      <Card className="gap-1.5">
-        <AppText variant="overline">{promptProps.overline}</AppText>
-        <AppText color="textSecondary">{unavailableMessage}</AppText>
-      </Card>
+      <PromptCard
+        overline={promptProps.overline}
+        title={t('notLoaded')}
+        message={unavailableMessage}
+      />
     );
   }
   return <PromptCard {...promptProps} />;

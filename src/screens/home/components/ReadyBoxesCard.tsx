@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, type ReactNode} from 'react';
+import {Fragment, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -10,6 +10,7 @@ import {findBoxingDay, listReadyItems} from '../../../domain/humidor/ageing';
 import type {InventoryItem} from '../../../domain/humidor/stock';
 import {getCigarProfile} from '../../../domain/pairings/cigarProfile';
 import type {Vitola} from '../../../domain/vitolas';
+import {useCardContentWidth} from '../../../hooks/app/useCardContentWidth';
 import {useToday} from '../../../hooks/app/useClock';
 import {useInventory} from '../../../hooks/humidor/useInventory';
 import {useProfileIndex} from '../../../hooks/pairings/useProfileIndex';
@@ -18,7 +19,9 @@ import {useOpenTab} from '../../../navigation/useOpenTab';
 import {formatTimeSpan} from '../../humidor/humidorText';
 import {NoReadyBoxesCard} from './NoReadyBoxesCard';
 
-const LISTED_BOX_COUNT = 3;
+const MAX_LISTED_BOX_COUNT = 3;
+// The scale of the drawings: the card's width represents this length.
+const CARD_WIDTH_MM = 700;
 
 interface ReadyBoxRowProps {
   item: InventoryItem;
@@ -29,6 +32,7 @@ function ReadyBoxRow({item, vitola}: ReadyBoxRowProps): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'readyCard'});
   const navigation = useNavigation();
   const today = useToday();
+  const pointsPerMm = useCardContentWidth() / CARD_WIDTH_MM;
   const {box, stock} = item;
   const ageingStart = findBoxingDay(box) ?? box.purchasedOn;
   const ageText =
@@ -39,53 +43,61 @@ function ReadyBoxRow({item, vitola}: ReadyBoxRowProps): ReactNode {
     <Pressable
       role="button"
       onPress={() => navigation.navigate('BoxDetail', {boxId: box.id})}
-      className="py-2 active:opacity-60">
-      <View className="flex-row items-center gap-3">
-        <AppText variant="heading" numberOfLines={2} className="flex-1">
+      className="flex-row items-center gap-3 active:opacity-60">
+      <View className="flex-1">
+        <AppText variant="heading" numberOfLines={2}>
           {box.cigarName}
         </AppText>
-        {vitola && <VitolaIllustration vitola={vitola} pointsPerMm={0.46} />}
+        <AppText variant="caption">
+          {joinDetails(ageText, t('stock', {count: stock}))}
+        </AppText>
       </View>
-      <AppText variant="caption">
-        {joinDetails(ageText, t('stock', {count: stock}))}
-      </AppText>
+      {vitola && (
+        <VitolaIllustration vitola={vitola} pointsPerMm={pointsPerMm} />
+      )}
     </Pressable>
   );
 }
 
+/** Lists the boxes that came ready last, and counts the others. `items` must be sorted by `readyOn`, latest first. */
 function ReadyBoxList({items}: {items: InventoryItem[]}): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'readyCard'});
   const openTab = useOpenTab();
   const profileIndex = useProfileIndex();
-  const unlistedCount = items.length - LISTED_BOX_COUNT;
+  const listedItems = items
+    .slice(0, MAX_LISTED_BOX_COUNT)
+    .filter(({box}) => box.readyOn === items[0]?.box.readyOn);
+  const unlistedCount = items.length - listedItems.length;
   return (
     <View
       role="group"
       aria-label={t('title')}
-      className="rounded-card bg-surface px-4 pb-1.5 pt-4">
-      <AppText variant="overline" role="heading">
-        {t('title')}
-      </AppText>
-      {items.slice(0, LISTED_BOX_COUNT).map((item, index) => (
-        <View key={item.box.id}>
-          {index > 0 && <Divider />}
-          <ReadyBoxRow
-            item={item}
-            vitola={getCigarProfile(item.box, profileIndex).vitola}
-          />
-        </View>
-      ))}
-      {unlistedCount > 0 && (
-        <Pressable
-          role="button"
-          onPress={() => openTab('Humidor')}
-          className="min-h-touch flex-row items-center gap-3 border-t border-surface-muted active:opacity-60">
-          <AppText variant="captionMedium" className="flex-1">
+      className="rounded-card bg-surface px-4 pb-4">
+      <Pressable
+        role="button"
+        onPress={() => openTab('Humidor')}
+        className="-mb-1.5 min-h-touch flex-row items-center gap-1.5 pb-1.5 pt-2.5 active:opacity-60">
+        <AppText variant="overline" className="flex-1">
+          {t('title')}
+        </AppText>
+        {unlistedCount > 0 && (
+          <AppText variant="caption">
             {t('more', {count: unlistedCount})}
           </AppText>
-          <Icon name="chevronRight" size={16} />
-        </Pressable>
-      )}
+        )}
+        <Icon name="chevronRight" size={16} />
+      </Pressable>
+      <View className="gap-2.5">
+        {listedItems.map((item, index) => (
+          <Fragment key={item.box.id}>
+            {index > 0 && <Divider />}
+            <ReadyBoxRow
+              item={item}
+              vitola={getCigarProfile(item.box, profileIndex).vitola}
+            />
+          </Fragment>
+        ))}
+      </View>
     </View>
   );
 }
