@@ -2,7 +2,8 @@
 
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:windowBackground">@color/background</item>
+        <!-- Shown until JavaScript renders. -->
+        <item name="android:windowBackground">@color/launch_background</item>
         <!-- Colours the date picker and other system controls. -->
         <item name="colorAccent">@color/primary</item>
     </style>
