@@ -2,7 +2,7 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {Resvg} from '@resvg/resvg-js';
-import {PNG} from 'pngjs';
+import {PNG, type ColorType} from 'pngjs';
 import {BAND_LOGO} from '../src/constants/brandArtwork';
 import {HERO_GRADIENT, THEME_COLORS} from '../src/constants/theme';
 
@@ -44,17 +44,27 @@ function buildIconSvg({sizePx, logoRatio, background}: IconOptions): string {
   </svg>`;
 }
 
+/** The logo's lines vanish at the status bar's size, so this is its medallion with the letter cut out. */
+function buildNotificationSvg(sizePx: number): string {
+  const {width, height, medallionPath, letterPath} = BAND_LOGO;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="${(width - height) / 2} 0 ${height} ${height}">
+    <path d="${medallionPath}${letterPath}" fill="${THEME_COLORS.dark.primary}" fill-rule="evenodd"/>
+  </svg>`;
+}
+
+function writePng(outputPath: string, svg: string, colorType: ColorType): void {
+  const image = PNG.sync.read(new Resvg(svg).render().asPng());
+  mkdirSync(path.dirname(outputPath), {recursive: true});
+  writeFileSync(outputPath, PNG.sync.write(image, {colorType}));
+}
+
 function writeIcon(outputPath: string, options: IconOptions): void {
-  const image = PNG.sync.read(
-    new Resvg(buildIconSvg(options)).render().asPng(),
-  );
   // The App Store refuses an icon that has an alpha channel.
   const colorType =
     options.background === 'square'
       ? PNG_COLOR_TYPES.opaque
       : PNG_COLOR_TYPES.transparent;
-  mkdirSync(path.dirname(outputPath), {recursive: true});
-  writeFileSync(outputPath, PNG.sync.write(image, {colorType}));
+  writePng(outputPath, buildIconSvg(options), colorType);
 }
 
 writeIcon(`${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`, {
@@ -76,9 +86,10 @@ for (const [density, scale] of Object.entries(ANDROID_DENSITY_SCALES)) {
     logoRatio: 0.82,
     background: 'circle',
   });
-  writeIcon(
+  writePng(
     `${ANDROID_RESOURCE_DIRECTORY}/drawable-${density}/ic_notification.png`,
-    {sizePx: 24 * scale, logoRatio: 1.7, background: 'none'},
+    buildNotificationSvg(24 * scale),
+    PNG_COLOR_TYPES.transparent,
   );
   // An adaptive icon's safe zone is the central 66 dp of 108.
   writeIcon(`${outputDirectory}/ic_launcher_foreground.png`, {

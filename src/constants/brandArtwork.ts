@@ -1,10 +1,12 @@
 // Geometry shared by the app's drawings and scripts/generateAppIcons.ts.
 
+const MEDALLION_PATH = 'M36 32a24 30 0 1 0 48 0a24 30 0 1 0-48 0';
+
 export const BAND_LOGO = {
   width: 120,
   height: 64,
-  outlinePath:
-    'M36 32a24 30 0 1 0 48 0a24 30 0 1 0-48 0M38.5 18.5Q20 24 2 24V40Q20 40 38.5 45.5M81.5 18.5Q100 24 118 24V40Q100 40 81.5 45.5',
+  medallionPath: MEDALLION_PATH,
+  outlinePath: `${MEDALLION_PATH}M38.5 18.5Q20 24 2 24V40Q20 40 38.5 45.5M81.5 18.5Q100 24 118 24V40Q100 40 81.5 45.5`,
   detailPath: 'M41 32a19 25 0 1 0 38 0a19 25 0 1 0-38 0M9 32H30M90 32H111',
   // The "A" of DM Serif Display.
   letterPath:
