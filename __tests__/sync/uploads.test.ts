@@ -3,6 +3,7 @@ import {buildTasting} from '../../dev/testing/builders';
 import {commitChange, commitTastings} from '../../dev/testing/recordChanges';
 import {createSyncClient} from '../../dev/testing/syncClient';
 import {createTestMember} from '../../dev/testing/testMembers';
+import {AppError} from '../../src/models/appError';
 
 // The rules require the id to end in registerCigarId.
 function commitRefusedMark(client, member) {
@@ -55,6 +56,20 @@ describe('uploads', () => {
     await client.runSync();
 
     expect(await readServerRecords(member.id, 'tastings')).toHaveLength(2);
+  });
+
+  it('send the other records when Firestore cannot store one', async () => {
+    const member = await createTestMember();
+    const client = await createSyncClient(member);
+    await commitTastings(client.records, [buildTasting(), buildTasting()]);
+    jest
+      .spyOn(client.server, 'uploadRecords')
+      .mockRejectedValueOnce(new AppError('invalidInput', 'Invalid batch'))
+      .mockRejectedValueOnce(new AppError('invalidInput', 'Invalid record'));
+
+    await client.runSync();
+
+    expect(await readServerRecords(member.id, 'tastings')).toHaveLength(1);
   });
 
   it('leave nothing for the next sync to download', async () => {

@@ -28,10 +28,19 @@ export function createFirebaseClient(
   };
 }
 
+const offlineInstances = new WeakSet<Firestore>();
+
 /** Toggling the network skips Firestore's reconnection backoff of several seconds. */
-export function setFirestoreOnline(
+export async function setFirestoreOnline(
   {firestore}: FirebaseClient,
   isOnline: boolean,
 ): Promise<void> {
-  return isOnline ? enableNetwork(firestore) : disableNetwork(firestore);
+  if (!isOnline) {
+    offlineInstances.add(firestore);
+    await disableNetwork(firestore);
+  } else if (offlineInstances.has(firestore)) {
+    // On an enabled instance, enableNetwork opens a second stream, and queries then never resolve.
+    offlineInstances.delete(firestore);
+    await enableNetwork(firestore);
+  }
 }

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {FirebaseError} from 'firebase/app';
 import * as z from 'zod';
 import {AppError} from '../models/appError';
@@ -19,6 +20,7 @@ const APP_ERROR_CODES: Record<string, string> = {
   'functions/deadline-exceeded': 'connectionNeeded',
   'functions/unavailable': 'connectionNeeded',
   unavailable: 'connectionNeeded',
+  'invalid-argument': 'invalidInput',
   'permission-denied': 'permissionDenied',
 };
 
@@ -40,29 +42,36 @@ function convertFirebaseError(error: FirebaseError): Error {
   return code ? new AppError(code, error.message) : error;
 }
 
-/** Awaits a Firebase `request` with a timeout, and rethrows expected failures as AppError. */
+/**
+ * Awaits a Firebase `request` until `timeoutMs` passes or the phone goes offline, and
+ * rethrows expected failures as AppError.
+ */
 export async function waitForResponse<T>(
   request: Promise<T>,
   timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<T> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
+  let unsubscribe: (() => void) | undefined;
+  const interruption = new Promise<never>((_resolve, reject) => {
+    function failRequest(message: string): void {
+      reject(new AppError('connectionNeeded', message));
+    }
     timer = setTimeout(
-      () =>
-        reject(
-          new AppError(
-            'connectionNeeded',
-            `No response within ${timeoutMs} ms`,
-          ),
-        ),
+      () => failRequest(`No response within ${timeoutMs} ms`),
       timeoutMs,
     );
+    unsubscribe = onlineManager.subscribe(isOnline => {
+      if (!isOnline) {
+        failRequest('The connection was lost before the response');
+      }
+    });
   });
   try {
-    return await Promise.race([request, timeout]);
+    return await Promise.race([request, interruption]);
   } catch (error) {
     throw error instanceof FirebaseError ? convertFirebaseError(error) : error;
   } finally {
     clearTimeout(timer);
+    unsubscribe?.();
   }
 }

@@ -27,6 +27,6 @@ export interface RecordServer {
     collection: RecordCollection,
     id: string,
   ): Promise<RecordVersion | undefined>;
-  /** Atomic. Rejects with the code `permissionDenied` if the server refuses any record. */
+  /** Atomic. Rejects with `permissionDenied` or `invalidInput` if the server refuses any record. */
   uploadRecords(records: StoredRecord[]): Promise<void>;
 }

@@ -9,6 +9,7 @@ import type {RecordServer} from './RecordServer';
 import type {StoredRecord} from './storedRecord';
 
 const UPLOAD_BATCH_SIZE = 250;
+const REFUSAL_CODES = ['permissionDenied', 'invalidInput'];
 
 async function downloadCollection(
   repository: RecordRepository,
@@ -63,7 +64,7 @@ async function tryUploadBatch(
   try {
     await server.uploadRecords(records);
   } catch (error) {
-    if (hasErrorCode(error, 'permissionDenied')) {
+    if (REFUSAL_CODES.some(code => hasErrorCode(error, code))) {
       return false;
     }
     throw error;
