@@ -241,6 +241,14 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isValidProgress(request.resource.data));
     }
 
+    // Every upload also writes this document. syncedAt is the time of the request, not of its commit,
+    // so a slow upload could otherwise commit behind the cursor of the member's other phone.
+    match /lastUploads/{memberId} {
+      allow create, update: if isActiveOwner(memberId)
+        && request.resource.data == {'syncedAt': request.time}
+        && (resource == null || request.time > resource.data.syncedAt);
+    }
+
     // Documents that the server writes for one member
 
     match /members/{memberId} {

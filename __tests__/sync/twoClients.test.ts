@@ -84,6 +84,21 @@ describe('two clients of one member', () => {
     },
   );
 
+  it('exchange records that they upload simultaneously', async () => {
+    const {clientA, clientB} = await createSyncedClients();
+    await commitTastings(
+      clientA.records,
+      Array.from({length: 50}, () => buildTasting()),
+    );
+    await commitTastings(clientB.records, [buildTasting()]);
+
+    await Promise.all([clientA.runSync(), clientB.runSync()]);
+    await syncInOrder(clientA, clientB);
+
+    expect(clientA.records.listRecords('tastings')).toHaveLength(52);
+    expect(clientB.records.listRecords('tastings')).toHaveLength(52);
+  });
+
   it('replace an edit that becomes stale between download and upload', async () => {
     const {tasting, clientA, clientB} = await createSyncedClients();
     await editLine(clientA, tasting, 'from A', 2000);

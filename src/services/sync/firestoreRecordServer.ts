@@ -118,6 +118,10 @@ export function createFirestoreRecordServer(
           syncedAt: serverTimestamp(),
         });
       }
+      // The rules use this document to make the member's uploads commit in syncedAt order.
+      batch.set(doc(firestore, 'lastUploads', memberId), {
+        syncedAt: serverTimestamp(),
+      });
       await waitForResponse(batch.commit(), TRANSFER_TIMEOUT_MS);
     },
   };
