@@ -9,6 +9,7 @@ import {AppError} from '../../src/models/appError';
 import type {CallableContract} from '../../src/models/callables/contract';
 import {memberSchema, type Member} from '../../src/models/member';
 import {firestore} from './adminApp';
+import {findMembershipError} from './membership';
 
 interface AccessOptions {
   isStaffOnly?: boolean;
@@ -25,35 +26,23 @@ async function authorizeCaller(
       code: 'sessionExpired',
     });
   }
-  const fields = (await firestore.doc(`members/${userId}`).get()).data();
-  if (!fields) {
+  const member = await firestore.doc(`members/${userId}`).get();
+  const code = findMembershipError(member);
+  if (code && !(code === 'accountDeleted' && access.isDeletedMemberAllowed)) {
     throw new HttpsError(
       'permission-denied',
-      `members/${userId} does not exist`,
-      {code: 'notMember'},
+      `status of members/${userId} must be "active", got "${member.get('status')}"`,
+      {code},
     );
   }
-  const isDeleted = fields.status === 'deleted';
-  if (
-    fields.status !== 'active' &&
-    !(isDeleted && access.isDeletedMemberAllowed)
-  ) {
+  if (access.isStaffOnly && member.get('role') !== 'staff') {
     throw new HttpsError(
       'permission-denied',
-      `status must be "active", got "${fields.status}"`,
-      {
-        code: isDeleted ? 'accountDeleted' : 'accountSuspended',
-      },
-    );
-  }
-  if (access.isStaffOnly && fields.role !== 'staff') {
-    throw new HttpsError(
-      'permission-denied',
-      `role must be "staff", got "${fields.role}"`,
+      `role must be "staff", got "${member.get('role')}"`,
       {code: 'staffOnly'},
     );
   }
-  return memberSchema.parse({...fields, id: userId});
+  return memberSchema.parse({...member.data(), id: userId});
 }
 
 /**

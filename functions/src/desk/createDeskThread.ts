@@ -3,6 +3,7 @@ import {createDeskThreadContract} from '../../../src/models/callables/desk';
 import type {DeskThread} from '../../../src/models/deskThread';
 import {firestore} from '../adminApp';
 import {defineCallable} from '../defineCallable';
+import {findMembershipError} from '../membership';
 import {assertCanOpenThread, threadCollection} from './threadAccess';
 
 export const createDeskThread = defineCallable(
@@ -10,6 +11,16 @@ export const createDeskThread = defineCallable(
   async ({threadId, subject, category, text}, caller) => {
     const reference = threadCollection.doc(threadId);
     await firestore.runTransaction(async transaction => {
+      // The read locks the member document, so no thread is created after an account deletion starts.
+      const membershipError = findMembershipError(
+        await transaction.get(firestore.doc(`members/${caller.id}`)),
+      );
+      if (membershipError) {
+        throw new AppError(
+          membershipError,
+          `members/${caller.id} is not active`,
+        );
+      }
       const snapshot = await transaction.get(reference);
       const isRetry = snapshot.get('memberId') === caller.id;
       if (isRetry) {

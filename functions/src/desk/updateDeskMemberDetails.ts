@@ -1,13 +1,14 @@
 import {onDocumentUpdated} from 'firebase-functions/firestore';
-import {memberSchema} from '../../../src/models/member';
+import {memberIdentitySchema} from '../../../src/models/callables/checkIn';
 import {firestore} from '../adminApp';
+import {parseSnapshot} from '../parseSnapshot';
 import {threadCollection} from './threadAccess';
 
 const COPIED_FIELDS = ['displayName', 'seatNumber'];
 
 /** Keeps the name and seat in a member's threads equal to those in the member document. */
 export const updateDeskMemberDetails = onDocumentUpdated(
-  'members/{memberId}',
+  {document: 'members/{memberId}', retry: true},
   async ({data, params: {memberId}}) => {
     const hasChanged = COPIED_FIELDS.some(
       field => data?.before.get(field) !== data?.after.get(field),
@@ -17,13 +18,13 @@ export const updateDeskMemberDetails = onDocumentUpdated(
     }
     await firestore.runTransaction(async transaction => {
       // Events can arrive out of order, so the current document is copied.
-      const snapshot = await transaction.get(
-        firestore.doc(`members/${memberId}`),
+      const member = parseSnapshot(
+        memberIdentitySchema,
+        await transaction.get(firestore.doc(`members/${memberId}`)),
       );
-      if (!snapshot.exists) {
+      if (!member) {
         return;
       }
-      const member = memberSchema.parse({...snapshot.data(), id: memberId});
       const threads = await transaction.get(
         threadCollection.where('memberId', '==', memberId).select(),
       );

@@ -1,28 +1,14 @@
+import {partition} from 'es-toolkit/array';
 import {random} from 'es-toolkit/math';
-import {delay, Mutex} from 'es-toolkit/promise';
-import {GrpcStatus, type DocumentSnapshot} from 'firebase-admin/firestore';
+import {delay} from 'es-toolkit/promise';
+import {GrpcStatus} from 'firebase-admin/firestore';
 import * as z from 'zod';
-import {calculateAttendanceCounts} from '../../../src/domain/gatherings/attendanceCounts';
-import {
-  applyRsvpEvent,
-  findAttendee,
-  type RsvpEvent,
-  type RsvpTransition,
-} from '../../../src/domain/gatherings/rsvpTransitions';
+import type {RsvpEvent} from '../../../src/domain/gatherings/rsvpTransitions';
 import {AppError} from '../../../src/models/appError';
-import {
-  attendeeListSchema,
-  type Attendee,
-} from '../../../src/models/attendance';
-import {gatheringSchema, type Gathering} from '../../../src/models/gathering';
-import {buildRsvpId} from '../../../src/models/rsvp';
-import {firestore} from '../adminApp';
-import {
-  buildNotGoingUpdate,
-  buildRsvpUpdates,
-  type RsvpUpdate,
-} from './rsvpUpdates';
+import type {Attendee} from '../../../src/models/attendance';
+import {commitRsvpBatch, type RsvpResult} from './commitRsvpBatch';
 
+const MAX_EVENTS_PER_COMMIT = 100;
 const MAX_ATTEMPT_COUNT = 200;
 const MAX_RETRY_DELAY_MS = 200;
 
@@ -30,77 +16,28 @@ const writeConflictSchema = z.object({
   code: z.literal([
     GrpcStatus.FAILED_PRECONDITION,
     GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.NOT_FOUND,
     GrpcStatus.ABORTED,
   ]),
 });
 
-// Requests that share a server instance queue here instead of conflicting in Firestore.
-const mutexesByGatheringId = new Map<string, Mutex>();
-
-async function readGathering(gatheringId: string): Promise<Gathering | null> {
-  const snapshot = await firestore.doc(`gatherings/${gatheringId}`).get();
-  const fields = {...snapshot.data(), id: gatheringId};
-  return gatheringSchema.safeParse(fields).data ?? null;
+interface QueuedRequest {
+  event: RsvpEvent;
+  resolve: (result: RsvpResult) => void;
+  reject: (error: unknown) => void;
 }
 
-/** Writes the list, its counts and the changed RSVPs atomically, unless `listSnapshot` is stale. */
-async function writeAttendees(
-  listSnapshot: DocumentSnapshot,
-  attendees: Attendee[],
-  rsvpUpdates: RsvpUpdate[],
-): Promise<void> {
-  const {id: gatheringId, ref, updateTime} = listSnapshot;
-  const batch = firestore.batch();
-  if (updateTime) {
-    batch.update(ref, {attendees}, {lastUpdateTime: updateTime});
-  } else {
-    batch.create(ref, {attendees});
-  }
-  const {id, ...counts} = calculateAttendanceCounts(gatheringId, attendees);
-  batch.set(firestore.doc(`attendanceCounts/${id}`), counts);
-  for (const update of rsvpUpdates) {
-    batch.set(
-      firestore.doc(`rsvps/${buildRsvpId(gatheringId, update.memberId)}`),
-      {...update, gatheringId},
-      {merge: true},
-    );
-  }
-  await batch.commit();
-}
+// One instance serves up to 80 requests at once. Those that arrive during a commit share the next one.
+const queuesByGatheringId = new Map<string, QueuedRequest[]>();
 
-async function commitOnce(
-  gatheringId: string,
-  event: RsvpEvent,
-): Promise<RsvpTransition> {
-  const [gathering, listSnapshot] = await Promise.all([
-    readGathering(gatheringId),
-    firestore.doc(`attendeeLists/${gatheringId}`).get(),
-  ]);
-  const {attendees} = attendeeListSchema.parse(listSnapshot.data() ?? {});
-  const transition = applyRsvpEvent(attendees, event, gathering, Date.now());
-  const rsvpUpdates = buildRsvpUpdates(attendees, transition.attendees);
-  // A first reply of "not going" changes no attendee, but the RSVP must record it.
-  if (
-    event.type === 'leave' &&
-    !transition.errorCode &&
-    !findAttendee(attendees, event.memberId)
-  ) {
-    rsvpUpdates.push(buildNotGoingUpdate(event.memberId));
-  }
-  if (rsvpUpdates.length > 0) {
-    await writeAttendees(listSnapshot, transition.attendees, rsvpUpdates);
-  }
-  return transition;
-}
-
-// A transaction would lock the list, and simultaneous replies would then abort each other.
+// A transaction would lock the list, and simultaneous commits would then abort each other.
 async function commitWithRetries(
   gatheringId: string,
-  event: RsvpEvent,
-): Promise<RsvpTransition> {
+  events: RsvpEvent[],
+): Promise<RsvpResult[]> {
   for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     try {
-      return await commitOnce(gatheringId, event);
+      return await commitRsvpBatch(gatheringId, events);
     } catch (error) {
       if (!writeConflictSchema.safeParse(error).success) {
         throw error;
@@ -108,25 +45,48 @@ async function commitWithRetries(
       await delay(random(MAX_RETRY_DELAY_MS));
     }
   }
-  return commitOnce(gatheringId, event);
+  return commitRsvpBatch(gatheringId, events);
+}
+
+async function drainQueue(
+  gatheringId: string,
+  queue: QueuedRequest[],
+): Promise<void> {
+  queuesByGatheringId.set(gatheringId, queue);
+  while (queue.length > 0) {
+    // Joins go last, so that no RSVP is created as `offered`: notifySeatOffer sees only updates.
+    const requests = partition(
+      queue.splice(0, MAX_EVENTS_PER_COMMIT),
+      ({event}) => event.type !== 'join',
+    ).flat();
+    try {
+      const events = requests.map(request => request.event);
+      const results = await commitWithRetries(gatheringId, events);
+      results.forEach((result, index) => requests[index]?.resolve(result));
+    } catch (error) {
+      requests.forEach(request => request.reject(error));
+    }
+  }
+  queuesByGatheringId.delete(gatheringId);
 }
 
 /** Applies `event` to the stored attendee list. Nothing else writes the state of an RSVP. */
-export async function commitRsvpEvent(
+export function commitRsvpEvent(
   gatheringId: string,
   event: RsvpEvent,
-): Promise<RsvpTransition> {
-  const mutex = mutexesByGatheringId.get(gatheringId) ?? new Mutex();
-  mutexesByGatheringId.set(gatheringId, mutex);
-  await mutex.acquire();
-  try {
-    return await commitWithRetries(gatheringId, event);
-  } finally {
-    mutex.release();
-  }
+): Promise<RsvpResult> {
+  return new Promise((resolve, reject) => {
+    const request = {event, resolve, reject};
+    const activeQueue = queuesByGatheringId.get(gatheringId);
+    if (activeQueue) {
+      activeQueue.push(request);
+    } else {
+      drainQueue(gatheringId, [request]);
+    }
+  });
 }
 
-/** Like commitRsvpEvent, but throws the transition's `errorCode` as an AppError. */
+/** Like commitRsvpEvent, but throws the result's `errorCode` as an AppError. */
 export async function commitRsvpEventOrThrow(
   gatheringId: string,
   event: RsvpEvent,

@@ -2,8 +2,8 @@ import {uniq} from 'es-toolkit/array';
 import type {WhereFilterOp} from 'firebase-admin/firestore';
 import type {RsvpEvent} from '../../../src/domain/gatherings/rsvpTransitions';
 import {rsvpSchema, type Rsvp} from '../../../src/models/rsvp';
-import {parseDocuments} from '../../../src/services/parseDocuments';
 import {firestore} from '../adminApp';
+import {parseSnapshot} from '../parseSnapshot';
 import {commitRsvpEvent} from './commitRsvpEvent';
 
 export async function queryRsvps(
@@ -15,10 +15,7 @@ export async function queryRsvps(
     .collection('rsvps')
     .where(field, operator, value)
     .get();
-  return parseDocuments(
-    {collection: 'rsvps', schema: rsvpSchema},
-    docs.map(document => ({...document.data(), id: document.id})),
-  );
+  return docs.flatMap(snapshot => parseSnapshot(rsvpSchema, snapshot) ?? []);
 }
 
 /** Commits `event` once to each gathering that one of `rsvps` belongs to. */

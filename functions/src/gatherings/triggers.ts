@@ -1,5 +1,7 @@
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
+import {firestore} from '../adminApp';
+import {findMembershipError} from '../membership';
 import {commitRsvpEvent} from './commitRsvpEvent';
 import {commitToGatherings, queryRsvps} from './rsvpQueries';
 
@@ -16,10 +18,13 @@ export const allocateSeatsOnGatheringUpdate = onDocumentUpdated(
 export const releaseSeatsOnSuspension = onDocumentUpdated(
   {document: 'members/{memberId}', retry: true},
   async ({data, params: {memberId}}) => {
-    const wasActive = data?.before.get('status') === 'active';
-    const status = data?.after.get('status');
-    // deleteAccount sets "deleted" and calls releaseMemberSeats itself.
-    if (wasActive && status !== 'active' && status !== 'deleted') {
+    if (data?.before.get('status') === data?.after.get('status')) {
+      return;
+    }
+    // A late or retried event must not remove a reinstated member, so the current status decides.
+    // deleteAccount releases the seats of a deleted member itself.
+    const member = await firestore.doc(`members/${memberId}`).get();
+    if (findMembershipError(member) === 'accountSuspended') {
       const rsvps = await queryRsvps('memberId', '==', memberId);
       await commitToGatherings(rsvps, {type: 'remove', memberId});
     }
