@@ -9,4 +9,6 @@ export interface DocumentSource<T> {
   filter?: {field: string; value: string};
   /** Whether to listen for changes while a screen uses the list. */
   isLive?: boolean;
+  /** Set for other members' documents, which must not be stored on this phone. */
+  isMemoryOnly?: boolean;
 }

@@ -31,8 +31,8 @@ export function createDecimalSchema({min, max}: NumberRange): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
-/** A Firestore document id. A slash would address a different collection. */
-export const idSchema = z.string().regex(/^[^/]{1,256}$/);
+/** A Firestore document id. A slash would address another collection, and `.`, `..` and `__x__` are reserved. */
+export const idSchema = z.string().regex(/^(?!\.\.?$|__.*__$)[^/]{1,256}$/);
 export const shortTextSchema = createTextSchema(SHORT_TEXT_MAX_LENGTH);
 export const longTextSchema = createTextSchema(LONG_TEXT_MAX_LENGTH);
 

@@ -1,4 +1,9 @@
 import * as z from 'zod';
+import {
+  consoleNumberSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from './consoleFields';
 import type {DocumentSource} from './documentSource';
 import {idSchema} from './fields';
 
@@ -6,15 +11,15 @@ export const strengthSchema = z.enum(['light', 'medium', 'full']);
 
 export const registerCigarSchema = z.object({
   id: idSchema,
-  brand: z.string().trim().min(1),
-  name: z.string().trim().min(1),
-  vitola: z.string().trim().default(''),
-  lengthMm: z.number().positive(),
-  ringGauge: z.number().positive(),
-  wrapper: z.string().default(''),
+  brand: requiredTextSchema,
+  name: requiredTextSchema,
+  vitola: optionalTextSchema,
+  lengthMm: consoleNumberSchema.pipe(z.number().positive()),
+  ringGauge: consoleNumberSchema.pipe(z.number().positive()),
+  wrapper: optionalTextSchema,
   strength: z.string().trim().toLowerCase().pipe(strengthSchema),
-  factory: z.string().default(''),
-  notes: z.string().default(''),
+  factory: optionalTextSchema,
+  notes: optionalTextSchema,
 });
 
 export type Strength = z.infer<typeof strengthSchema>;

@@ -1,11 +1,15 @@
 import * as z from 'zod';
 import type {DocumentSource} from '../models/documentSource';
-import {logWarning} from './logger';
+import {logBackgroundFailure} from './connectivity';
+import {createSerialQueue} from './serialQueue';
 import type {MemberStorage, StorageKey} from './storage/MemberStorage';
 import {parseStoredValue} from './storage/parseStoredValue';
 
 // Android cannot read a value over 2 MB, so each document has its own key.
 // The list's own key holds the document ids, and marks the list as cached.
+
+// Of two overlapping writes, the earlier could remove keys that the later has just stored.
+const runExclusively = createSerialQueue();
 
 export interface IdentifiedDocument {
   id: string;
@@ -42,26 +46,35 @@ export async function readCachedDocuments<T>(
   });
 }
 
+async function replaceList(
+  storage: MemberStorage,
+  listKey: StorageKey,
+  documents: IdentifiedDocument[],
+): Promise<void> {
+  const documentsByKey = new Map(
+    documents.map(document => [`${listKey}/${document.id}`, document]),
+  );
+  const previousKeys = await storage.listKeys(`${listKey}/`);
+  await storage.writeEntries([
+    ...documentsByKey,
+    [listKey, documents.map(document => document.id)],
+  ]);
+  await storage.removeKeys(
+    previousKeys.filter(key => !documentsByKey.has(key)),
+  );
+}
+
 /** Never rejects: the documents can be shown whether or not they are cached. */
 export async function writeCachedDocuments<T extends IdentifiedDocument>(
   storage: MemberStorage,
   source: DocumentSource<T>,
   documents: T[],
 ): Promise<void> {
-  const listKey = buildCacheKey(source);
-  const documentsByKey = new Map(
-    documents.map(document => [`${listKey}/${document.id}`, document]),
-  );
-  try {
-    const previousKeys = await storage.listKeys(`${listKey}/`);
-    await storage.writeEntries([
-      ...documentsByKey,
-      [listKey, documents.map(document => document.id)],
-    ]);
-    await storage.removeKeys(
-      previousKeys.filter(key => !documentsByKey.has(key)),
-    );
-  } catch (error) {
-    logWarning(`Could not write "${listKey}"`, error);
+  if (source.isMemoryOnly) {
+    return;
   }
+  const listKey = buildCacheKey(source);
+  await runExclusively(() => replaceList(storage, listKey, documents)).catch(
+    error => logBackgroundFailure(`Writing "${listKey}"`, error),
+  );
 }

@@ -1,4 +1,3 @@
-import {Mutex} from 'es-toolkit/promise';
 import {
   calculateUpdatedAt,
   isPermanentlyDeleted,
@@ -14,6 +13,7 @@ import {
   type RecordTypes,
   type RecordVersion,
 } from '../../models/privateRecord';
+import {createSerialQueue} from '../serialQueue';
 import type {MemberStorage} from '../storage/MemberStorage';
 import {loadRecordIndex} from './loadRecordIndex';
 import type {RecordIndex} from './RecordIndex';
@@ -30,7 +30,7 @@ export class RecordRepository {
   private readonly storage: MemberStorage;
   private readonly index: RecordIndex;
   private readonly getNow: () => number;
-  private readonly writeLock = new Mutex();
+  private readonly runExclusively = createSerialQueue();
   private readonly listeners = new Set<WriteListener>();
 
   private constructor(
@@ -190,15 +190,6 @@ export class RecordRepository {
     if (records.length > 0) {
       records.forEach(record => this.index.setStoredRecord(record));
       this.listeners.forEach(listener => listener(records));
-    }
-  }
-
-  private async runExclusively(operation: () => Promise<void>): Promise<void> {
-    await this.writeLock.acquire();
-    try {
-      await operation();
-    } finally {
-      this.writeLock.release();
     }
   }
 }

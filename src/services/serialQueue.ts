@@ -1,0 +1,14 @@
+import {Mutex} from 'es-toolkit/promise';
+
+/** Returns a function that runs its tasks one at a time, in call order. */
+export function createSerialQueue(): <T>(task: () => Promise<T>) => Promise<T> {
+  const mutex = new Mutex();
+  return async task => {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
+  };
+}
