@@ -136,7 +136,17 @@ describe.each(RECORD_COLLECTIONS)('%s', collectionName => {
   });
 });
 
-describe.each(['marks', 'progress'])('ids of %s', collectionName => {
+describe.each([
+  ['marks', 'registerCigarId'],
+  ['progress', 'lessonId'],
+])('ids of %s', (collectionName, field) => {
+  it(`denies a ${field} that differs from the id`, async () => {
+    const {path, fields} = buildRecordDocument(collectionName);
+    await assertFails(
+      setDoc(getReference('owner', path), {...fields, [field]: 'different'}),
+    );
+  });
+
   it('denies reading a missing record of another member', async () => {
     await assertFails(
       getDoc(

@@ -81,17 +81,24 @@ describe('rsvps', () => {
     await assertFails(createRsvp('owner', fields));
   });
 
-  it.each([{state: 'going'}, {passToken: 'forged'}, {offerExpiresAt: 1}])(
-    'denies the owner writing %j',
-    async fields => {
-      await assertFails(
-        updateDoc(getReference('owner', RSVP_PATH), {
-          calendarEventIds: {},
-          ...fields,
-        }),
-      );
-    },
-  );
+  it.each([
+    {state: 'going'},
+    {passToken: 'forged'},
+    {offerExpiresAt: 1},
+    {calendarEventIds: 'text'},
+  ])('denies the owner writing %j', async fields => {
+    await assertFails(
+      updateDoc(getReference('owner', RSVP_PATH), {
+        calendarEventIds: {},
+        ...fields,
+      }),
+    );
+  });
+
+  it('denies 201 calendarEventIds', async () => {
+    const calendarEventIds = {...Array(201).fill('installation:7')};
+    await assertFails(createRsvp('owner', {calendarEventIds}));
+  });
 
   it('denies the owner removing an RSVP', async () => {
     await assertFails(deleteDoc(getReference('owner', RSVP_PATH)));
@@ -117,6 +124,20 @@ describe('rsvps', () => {
   });
 
   describe.each(INACTIVE_CALLERS)('as %s', caller => {
+    const path = `rsvps/winterTable_${caller}`;
+
+    beforeAll(() => seedDocument(path, {memberId: caller}));
+
+    it('denies reading their own RSVP', async () => {
+      await assertFails(getDoc(getReference(caller, path)));
+    });
+
+    it('denies writing their own calendarEventIds', async () => {
+      await assertFails(
+        updateDoc(getReference(caller, path), {calendarEventIds: {}}),
+      );
+    });
+
     it('denies creating an RSVP', async () => {
       await assertFails(createRsvp(caller));
     });
