@@ -7,9 +7,13 @@ import {
 } from '../constants/theme';
 import {useTheme} from '../hooks/app/useTheme';
 
-const MAX_FONT_SCALE = 2;
-// Text that is already large scales less, as it does in the system's own text styles.
-const MAX_HEADING_FONT_SCALE = 1.4;
+/** Text that is already large scales less, as it does in the system's own text styles. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= TEXT_STYLES.title.fontSize) {
+    return 1.4;
+  }
+  return fontSize >= TEXT_STYLES.heading.fontSize ? 1.7 : 2;
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -27,13 +31,9 @@ export function AppText({
     variant === 'caption' || variant === 'overline'
       ? 'textSecondary'
       : 'textPrimary';
-  const isHeading =
-    TEXT_STYLES[variant].fontSize > TEXT_STYLES.heading.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={
-        isHeading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES[variant].fontSize)}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

@@ -9,9 +9,9 @@ export function FactRow({
   facts: {label: string; value: string}[];
 }): ReactNode {
   return (
-    <View className="-mr-3 flex-row flex-wrap gap-y-3">
+    <View className="-mr-5 flex-row flex-wrap gap-y-3">
       {facts.map(({label, value}) => (
-        <View key={label} accessible className="min-w-[33%] max-w-full pr-3">
+        <View key={label} accessible className="min-w-[33%] max-w-full pr-5">
           <AppText variant="overline">{label}</AppText>
           <AppText variant="heading">{value}</AppText>
         </View>

@@ -44,9 +44,11 @@ export function CigarField({
   const linkedCigar = useRegisterCigar(linkedCigarId);
   const options = useCigarOptions();
   const [isSearching, setIsSearching] = useState(false);
-  const suggestions = isSearching
-    ? rankSearchMatches(options, typedName).slice(0, SUGGESTION_COUNT)
-    : [];
+  const isExactName = options.some(option => option.cigarName === typedName);
+  const suggestions =
+    isSearching && !isExactName
+      ? rankSearchMatches(options, typedName).slice(0, SUGGESTION_COUNT)
+      : [];
   const recentOptions = options
     .slice(0, RECENT_CIGAR_COUNT)
     .filter(option => option.isInDiary);
@@ -68,7 +70,7 @@ export function CigarField({
       registerCigarId: option?.registerCigarId ?? null,
       vitola: option?.vitola ?? null,
     });
-    setIsSearching(cigarName.trim() !== '' && cigarName !== option?.cigarName);
+    setIsSearching(cigarName.trim() !== '');
   }
 
   function closeSuggestions(): void {

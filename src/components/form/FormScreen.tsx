@@ -13,6 +13,7 @@ import {
 } from 'react-native-keyboard-controller';
 import {CARD_GAP} from '../../constants/theme';
 import {useBottomMargin} from '../../hooks/app/useBottomMargin';
+import {BottomFade} from '../layout/BottomFade';
 import {StackHeader, type StackHeaderProps} from '../layout/StackHeader';
 
 // Leaves room for an error message under the focused field.
@@ -66,6 +67,9 @@ export function FormScreen({
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{opened: keyboardOverlap}}>
+        <View>
+          <BottomFade height={CARD_GAP} />
+        </View>
         <View
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           className="gap-2 bg-background px-5 pt-2"

@@ -4,6 +4,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {CARD_GAP, PAGE_MARGIN} from '../../constants/theme';
 import {useBottomMargin} from '../../hooks/app/useBottomMargin';
 import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
+import {BottomFade} from './BottomFade';
 import {StackHeader, type StackHeaderProps} from './StackHeader';
 
 export interface StackScreenProps extends StackHeaderProps {
@@ -39,6 +40,7 @@ export function StackScreen({
           <ContentInsetsContext value={contentInsets}>
             {children}
           </ContentInsetsContext>
+          {footer && <BottomFade height={CARD_GAP} />}
         </View>
         {footer && (
           <View

@@ -16,6 +16,8 @@ import {ThemeScope} from '../ThemeScope';
 import {useSheetStyles} from './useSheetStyles';
 
 const MAX_HEIGHT_RATIO = 0.85;
+// With the 4 pt indicator, the handle is a 44 pt touch target.
+const HANDLE_STYLE = {paddingTop: 16, paddingBottom: 24};
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   const {t} = useTranslation();
@@ -81,6 +83,7 @@ export function Sheet({
       stackBehavior="push"
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       backdropComponent={SheetBackdrop}
+      handleStyle={HANDLE_STYLE}
       {...sheetStyles}>
       <BottomSheetScrollView>
         <ThemeScope
@@ -89,7 +92,7 @@ export function Sheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="gap-3 px-5 pt-2"
+          className="gap-3 px-5"
           style={{paddingBottom: insets.bottom + PAGE_MARGIN}}>
           <AppText variant="title" role="heading">
             {title}

@@ -19,10 +19,12 @@ export function OfflineBanner({
       aria-live="polite"
       className="flex-row items-center gap-3 rounded-field bg-surface px-4 py-3">
       <Icon name="offline" size={18} />
-      <AppText variant="label">{t('offline.title')}</AppText>
-      <AppText variant="caption" className="flex-1">
-        {t(`offline.${content}`)}
-      </AppText>
+      <View className="flex-1 flex-row flex-wrap gap-x-3">
+        <AppText variant="label">{t('offline.title')}</AppText>
+        <AppText variant="caption" className="max-w-full">
+          {t(`offline.${content}`)}
+        </AppText>
+      </View>
     </View>
   );
 }
