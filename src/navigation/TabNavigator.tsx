@@ -2,7 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
+import type {DrawerScreenProps} from '@react-navigation/drawer';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '../components/Icon';
 import type {IconName} from '../components/icons';
@@ -12,7 +13,7 @@ import {HumidorScreen} from '../screens/humidor/HumidorScreen';
 import {GatheringListScreen} from '../screens/gatherings/GatheringListScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
 import {FloatingTabBar} from './FloatingTabBar';
-import type {TabRoutes} from './routes';
+import type {DrawerRoutes, TabRoutes} from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -33,8 +34,19 @@ function buildTabOptions(
   };
 }
 
-export function TabNavigator(): ReactNode {
+export function TabNavigator({
+  navigation,
+  route,
+}: DrawerScreenProps<DrawerRoutes, 'Tabs'>): ReactNode {
   const {t} = useTranslation('navigation', {keyPrefix: 'tabs'});
+
+  // A screen that was opened from the drawer can select a tab, which the drawer would still cover.
+  useEffect(() => {
+    if (route.params) {
+      navigation.closeDrawer();
+    }
+  }, [navigation, route.params]);
+
   return (
     <Tabs.Navigator
       screenOptions={{headerShown: false}}
