@@ -14,6 +14,8 @@ import {
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
 import {
+  LONG_CIGAR_NAME,
+  LONG_LINE,
   openTestDiary,
   scrollToText,
   setScore,
@@ -21,11 +23,6 @@ import {
 } from '../support/diaryActions';
 import {pickDate} from '../support/humidorActions';
 import {test} from '../support/test';
-
-const LONG_NAME =
-  'San Cristóbal de La Habana Edición Conmemorativa del Quinto Centenario Gran Reserva Cosecha 2014 Humidor Número 1519 XXL';
-const LONG_LINE =
-  'Warm honey and cedar at the window while the rain came down on the square, and nobody at the table said a word until it had burned to a nub.';
 
 async function captureShareCard(page, name) {
   await pressButton(page, 'Share card');
@@ -48,6 +45,8 @@ test('diary, detail and statistics', async ({page}) => {
     .click();
   await findText(page, 'See it in the register').waitFor();
   await captureScreen(page, 'tasting-detail');
+  await scrollToText(page, 'Draw');
+  await captureScreen(page, 'tasting-detail-scrolled');
   await captureShareCard(page, 'share-card');
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('davidoff');
@@ -105,6 +104,8 @@ test('draft and invalid tasting', async ({page}) => {
   await pressButton(page, 'Back');
   await captureScreen(page, 'diary-draft');
   await pressButton(page, /^Tasting in progress/);
+  await findField(page, 'Vitola').waitFor();
+  await captureScreen(page, 'tasting-form-restored');
   await pressButton(page, 'Discard draft');
   await findText(page, 'Keep editing').waitFor();
   await captureScreen(page, 'tasting-form-discard');
@@ -113,7 +114,7 @@ test('draft and invalid tasting', async ({page}) => {
 test('longest and shortest tastings', async ({page}) => {
   await openTestDiary(page, [
     buildFullTasting({
-      cigarName: LONG_NAME,
+      cigarName: LONG_CIGAR_NAME,
       line: LONG_LINE,
       flavours: FLAVOUR_TAGS,
     }),

@@ -3,6 +3,11 @@ import type {Tasting} from '../../src/models/tasting';
 import {findText, openTab, pressButton, signIn} from './appActions';
 import {createMemberWithRecords} from './humidorActions';
 
+export const LONG_CIGAR_NAME =
+  'San Cristóbal de La Habana Edición Conmemorativa del Quinto Centenario Gran Reserva Cosecha 2014 Humidor Número 1519 XXL';
+export const LONG_LINE =
+  'Warm honey and cedar at the window while the rain came down on the square, and nobody at the table said a word until it had burned to a nub.';
+
 /** Signs in as a new member who has `tastings`, and opens the diary. */
 export async function openTestDiary(page: Page, tastings: Tasting[] = []) {
   const member = await createMemberWithRecords({tastings});

@@ -1,12 +1,12 @@
-import {Mutex} from 'es-toolkit/promise';
 import {tastingDraftSchema, type TastingDraft} from '../models/tastingDraft';
+import {createSerialQueue} from './serialQueue';
 import type {MemberStorage} from './storage/MemberStorage';
 import {parseStoredValue} from './storage/parseStoredValue';
 
 const KEY_PREFIX = 'draft/tasting/';
 
 // AsyncStorage does not order concurrent calls, and each keystroke starts a write.
-const writeMutex = new Mutex();
+const enqueueWrite = createSerialQueue();
 
 export async function readTastingDrafts(
   storage: MemberStorage,
@@ -20,16 +20,13 @@ export async function readTastingDrafts(
 }
 
 /** A null `draft` removes the stored one. */
-export async function writeTastingDraft(
+export function writeTastingDraft(
   storage: MemberStorage,
   tastingId: string,
   draft: TastingDraft | null,
 ): Promise<void> {
   const key = `${KEY_PREFIX}${tastingId}` as const;
-  await writeMutex.acquire();
-  try {
-    await (draft ? storage.writeValue(key, draft) : storage.removeKeys([key]));
-  } finally {
-    writeMutex.release();
-  }
+  return enqueueWrite(() =>
+    draft ? storage.writeValue(key, draft) : storage.removeKeys([key]),
+  );
 }

@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useId} from 'react';
 import {
   resolveInitialTastingForm,
@@ -8,8 +8,8 @@ import {
 import {registerCigarSource} from '../../models/registerCigar';
 import {readCachedDocuments} from '../../services/documentCache';
 import {generateId} from '../../services/ids';
-import {readTastingDrafts} from '../../services/tastingDraftService';
 import {useMemberSession} from '../session/useSession';
+import {buildTastingDraftsQuery} from './useTastingDrafts';
 
 /**
  * Resolves `request` once per screen, from the phone's storage only. Returns undefined
@@ -19,11 +19,12 @@ export function useInitialTastingForm(
   request: TastingFormRequest,
 ): InitialTastingForm | null | undefined {
   const {storage, records} = useMemberSession();
+  const queryClient = useQueryClient();
   const screenId = useId();
 
   async function loadInitialForm(): Promise<InitialTastingForm | null> {
     const [drafts, registerCigars] = await Promise.all([
-      readTastingDrafts(storage),
+      queryClient.fetchQuery(buildTastingDraftsQuery(storage)),
       readCachedDocuments(storage, registerCigarSource),
     ]);
     return resolveInitialTastingForm(request, {

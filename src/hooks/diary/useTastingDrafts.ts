@@ -1,6 +1,11 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type FetchQueryOptions,
+} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import type {TastingDraft} from '../../models/tastingDraft';
+import type {MemberStorage} from '../../services/storage/MemberStorage';
 import {
   readTastingDrafts,
   writeTastingDraft,
@@ -9,16 +14,22 @@ import {useMemberSession} from '../session/useSession';
 
 const QUERY_KEY = ['tastingDrafts'];
 
-/** Returns the drafts on this phone, newest first. */
-export function useTastingDrafts(): TastingDraft[] {
-  const {storage} = useMemberSession();
-  const query = useQuery({
+/** Reads storage once per session. useWriteTastingDraft keeps the result current. */
+export function buildTastingDraftsQuery(
+  storage: MemberStorage,
+): FetchQueryOptions<TastingDraft[]> {
+  return {
     queryKey: QUERY_KEY,
     queryFn: () => readTastingDrafts(storage),
     networkMode: 'always',
     staleTime: Infinity,
-  });
-  return query.data ?? [];
+  };
+}
+
+/** Returns the drafts on this phone, newest first. */
+export function useTastingDrafts(): TastingDraft[] {
+  const {storage} = useMemberSession();
+  return useQuery(buildTastingDraftsQuery(storage)).data ?? [];
 }
 
 /** Returns a function that stores the draft of `tastingId`, or removes it if `content` is null. */

@@ -1,0 +1,49 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {RatingStars} from '../../../components/RatingStars';
+import {SyncMark} from '../../../components/SyncMark';
+import {formatDate, joinDetails} from '../../../i18n/formatting';
+import type {Tasting} from '../../../models/tasting';
+import {FlavourBadges} from './FlavourBadges';
+
+const DISPLAY_NAME_MAX_LENGTH = 48;
+
+export function TastingHeadline({tasting}: {tasting: Tasting}): ReactNode {
+  const {t} = useTranslation('diary');
+  return (
+    <View className="gap-2.5 pb-1">
+      <View className="gap-1">
+        <AppText variant="overline">
+          {joinDetails(
+            formatDate(tasting.takenAt, 'weekdayDateYear'),
+            tasting.place,
+          )}
+        </AppText>
+        <AppText
+          variant={
+            tasting.cigarName.length > DISPLAY_NAME_MAX_LENGTH
+              ? 'title'
+              : 'display'
+          }
+          role="heading">
+          {tasting.cigarName}
+        </AppText>
+      </View>
+      <View className="flex-row items-center justify-between gap-3">
+        <RatingStars rating={tasting.rating} size={19} />
+        <AppText variant="caption">
+          {t('detail.time', {time: formatDate(tasting.takenAt, 'time')})}
+        </AppText>
+      </View>
+      {tasting.line ? (
+        <AppText variant="quotation">
+          {t('quotation', {line: tasting.line})}
+        </AppText>
+      ) : null}
+      <FlavourBadges tags={tasting.flavours} />
+      <SyncMark collection="tastings" id={tasting.id} />
+    </View>
+  );
+}
