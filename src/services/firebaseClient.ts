@@ -8,6 +8,8 @@ import {
 } from 'firebase/firestore';
 import {getFunctions, type Functions} from 'firebase/functions';
 
+const FUNCTIONS_REGION = 'us-central1';
+
 /** The services of one Firebase app. They share its signed-in user. */
 export interface FirebaseClient {
   auth: Auth;
@@ -24,7 +26,12 @@ export function createFirebaseClient(
   return {
     auth: initializeAuth(app, {persistence}),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    // Given a region, the SDK expects `new URL(region)` to throw. React Native's URL does not,
+    // so the SDK would send callables to an empty origin.
+    functions: getFunctions(
+      app,
+      `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
+    ),
   };
 }
 
