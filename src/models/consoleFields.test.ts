@@ -21,11 +21,11 @@ describe('optionalTextSchema', () => {
 });
 
 describe('markdownBodySchema', () => {
-  it('converts the escaped line breaks of a one-line body', () => {
-    expect(markdownBodySchema.parse('One\\n\\nTwo')).toBe('One\n\nTwo');
-  });
-
-  it('leaves a body with real line breaks unchanged', () => {
-    expect(markdownBodySchema.parse('yes\\no\nTwo')).toBe('yes\\no\nTwo');
+  it.each([
+    ['One\\n\\nTwo', 'One\n\nTwo'],
+    ['One\\r\\nTwo', 'One\nTwo'],
+    ['One\nTwo\\nThree', 'One\nTwo\nThree'],
+  ])('converts the escaped line breaks of %j', (body, expectedBody) => {
+    expect(markdownBodySchema.parse(body)).toBe(expectedBody);
   });
 });

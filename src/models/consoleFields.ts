@@ -20,7 +20,13 @@ export const consoleNumberSchema = z.union([
     .transform(Number),
 ]);
 
-/** In a Markdown body that was entered on one line, `\n` is a line break. */
-export const markdownBodySchema = requiredTextSchema.transform(body =>
-  body.includes('\n') ? body : body.replace(/\\n/g, '\n'),
-);
+/** The console's string field has one line, so staff type `\n` for a line break. */
+function unescapeLineBreaks(text: string): string {
+  return text.replace(/(\\r)?\\n/g, '\n');
+}
+
+export const optionalMultilineTextSchema =
+  optionalTextSchema.transform(unescapeLineBreaks);
+
+export const markdownBodySchema =
+  requiredTextSchema.transform(unescapeLineBreaks);

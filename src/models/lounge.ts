@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   consoleNumberSchema,
+  optionalMultilineTextSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from './consoleFields';
@@ -13,8 +14,8 @@ export const loungeSchema = z.object({
   city: optionalTextSchema,
   lat: consoleNumberSchema.pipe(z.number().min(-90).max(90)),
   lng: consoleNumberSchema.pipe(z.number().min(-180).max(180)),
-  hours: optionalTextSchema,
-  notes: optionalTextSchema,
+  hours: optionalMultilineTextSchema,
+  notes: optionalMultilineTextSchema,
 });
 
 export type Lounge = z.infer<typeof loungeSchema>;

@@ -47,6 +47,17 @@ describe('Article', () => {
     expect(JSON.stringify(screen.toJSON())).not.toContain('images.example');
   });
 
+  it.each([
+    ['![Cabinet](https://a.example/1.png)', 'https://a.example/1.png'],
+    ['[![Cabinet](1.png)](https://a.example/shop)', 'https://a.example/shop'],
+  ])('opens the image %s at %s when pressed', async (body, expectedUrl) => {
+    const links = renderArticle(body);
+
+    await userEvent.press(screen.getByRole('button', {name: /Cabinet/}));
+
+    expect(links.openedUrls).toEqual([expectedUrl]);
+  });
+
   it('numbers a list inside a bulleted list from its first number', () => {
     renderArticle('- Steps\n\n  3. Cut\n  4. Light');
 
@@ -75,5 +86,14 @@ describe('extractExcerpt', () => {
         '# News\n\nDear **members**,\n\nsee [the\ndesk](https://anilla.example).',
       ),
     ).toBe('Dear members, see the desk.');
+  });
+
+  it.each([
+    '<p>Dear <b>members</b></p>',
+    '![A cabinet](https://a.example/1.png)\n\nDear members',
+    '# News\n\n    Dear members',
+    'Dear members\n---',
+  ])('finds the paragraph in %j', body => {
+    expect(extractExcerpt(body)).toBe('Dear members');
   });
 });

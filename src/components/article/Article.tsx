@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Markdown from 'react-native-markdown-display';
+import {convertHtmlTags} from '../../domain/articles/htmlTags';
 import {AppText} from '../AppText';
 import {Divider} from '../Divider';
 import {BandLogo} from '../drawings/BandLogo';
@@ -35,7 +36,7 @@ export function Article({overline, title, body}: ArticleProps): ReactNode {
       </View>
       <Divider />
       <Markdown markdownit={markdownParser} rules={MARKDOWN_RULES}>
-        {body}
+        {convertHtmlTags(body)}
       </Markdown>
     </View>
   );

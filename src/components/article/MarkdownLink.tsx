@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native';
-import {isAllowedLink} from '../../domain/articles';
+import {isAllowedLink} from '../../domain/articles/links';
 import {useOpenUrl} from '../../hooks/app/useOpenUrl';
 
 /** A link whose scheme is not allowed is shown as plain text. */

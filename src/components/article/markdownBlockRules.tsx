@@ -6,6 +6,8 @@ import type {
   RenderRules,
 } from 'react-native-markdown-display';
 import {AppText} from '../AppText';
+import {MarkdownImage} from './MarkdownImage';
+import {MarkdownTable} from './MarkdownTable';
 
 function createViewRule(className: string): RenderFunction {
   return (node, children) => (
@@ -39,6 +41,30 @@ function renderCodeBlock(node: ASTNode): ReactNode {
   );
 }
 
+function renderImage(
+  node: ASTNode,
+  _children: ReactNode[],
+  parents: ASTNode[],
+): ReactNode {
+  const enclosingLink = parents.find(parent => parent.type === 'blocklink');
+  return (
+    <MarkdownImage
+      key={node.key}
+      url={enclosingLink?.attributes.href ?? node.attributes.src}
+      description={node.attributes.alt}
+    />
+  );
+}
+
+function renderTable(node: ASTNode, children: ReactNode[]): ReactNode {
+  const headerRow = node.children[0]?.children[0];
+  return (
+    <MarkdownTable key={node.key} columnCount={headerRow?.children.length ?? 1}>
+      {children}
+    </MarkdownTable>
+  );
+}
+
 export const MARKDOWN_BLOCK_RULES: RenderRules = {
   body: createViewRule('gap-4'),
   paragraph: createViewRule(''),
@@ -57,7 +83,9 @@ export const MARKDOWN_BLOCK_RULES: RenderRules = {
   list_item: renderListItem,
   code_block: renderCodeBlock,
   fence: renderCodeBlock,
-  table: createViewRule('mb-1'),
+  image: renderImage,
+  blocklink: createViewRule('gap-2'),
+  table: renderTable,
   tr: createViewRule('flex-row gap-3 border-b border-border py-2.5'),
   th: createViewRule('flex-1'),
   td: createViewRule('flex-1'),

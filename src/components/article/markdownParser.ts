@@ -4,18 +4,25 @@ import {
   tokensToAST,
   type ASTNode,
 } from 'react-native-markdown-display';
+import {convertHtmlTags} from '../../domain/articles/htmlTags';
 
 // More than a card can show.
 const EXCERPT_SOURCE_LENGTH = 800;
 
-// The "replacements" rule would turn "(c)" into a copyright sign.
 export const markdownParser = MarkdownIt({
   typographer: true,
   linkify: true,
-}).disable('replacements');
+}).disable([
+  // Turns "(c)" into a copyright sign.
+  'replacements',
+  // Turns an indented paragraph into a code block.
+  'code',
+  // Turns the paragraph above "---" into a heading.
+  'lheading',
+]);
 
 function extractText(node: ASTNode): string {
-  if (node.type === 'softbreak' || node.type === 'hardbreak') {
+  if (['softbreak', 'hardbreak', 'image'].includes(node.type)) {
     return ' ';
   }
   return node.children.length > 0
@@ -23,12 +30,13 @@ function extractText(node: ASTNode): string {
     : node.content;
 }
 
-/** Returns the opening paragraphs of `markdown` as one line of plain text. */
-export function extractExcerpt(markdown: string): string {
-  return tokensToAST(
-    stringToTokens(markdown.slice(0, EXCERPT_SOURCE_LENGTH), markdownParser),
-  )
+/** Returns the opening paragraphs of `body` as one line of plain text. */
+export function extractExcerpt(body: string): string {
+  const markdown = convertHtmlTags(body).slice(0, EXCERPT_SOURCE_LENGTH);
+  return tokensToAST(stringToTokens(markdown, markdownParser))
     .filter(node => node.type === 'paragraph')
     .map(extractText)
-    .join(' ');
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .trim();
 }

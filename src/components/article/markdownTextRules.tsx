@@ -27,14 +27,6 @@ function getTextVariant(parents: ASTNode[]): TextVariant {
   return hasParents(parents, 'blockquote') ? 'quotation' : 'reader';
 }
 
-function renderLink(node: ASTNode, children: ReactNode[]): ReactNode {
-  return (
-    <MarkdownLink key={node.key} url={node.attributes.href}>
-      {children}
-    </MarkdownLink>
-  );
-}
-
 /** Each run of text is one AppText, whose style the nested spans inherit. */
 export const MARKDOWN_TEXT_RULES: RenderRules = {
   textgroup: (node, children, parents) => (
@@ -76,12 +68,9 @@ export const MARKDOWN_TEXT_RULES: RenderRules = {
       {node.content}
     </Text>
   ),
-  link: renderLink,
-  blocklink: renderLink,
-  // Loading an image would tell its host who is reading, so only the description is shown.
-  image: node => (
-    <AppText key={node.key} variant="caption">
-      {node.attributes.alt}
-    </AppText>
+  link: (node, children) => (
+    <MarkdownLink key={node.key} url={node.attributes.href}>
+      {children}
+    </MarkdownLink>
   ),
 };

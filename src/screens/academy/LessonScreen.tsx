@@ -7,7 +7,7 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {ContentFallback} from '../../components/states/ContentFallback';
 import {EmptyState} from '../../components/states/EmptyState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {estimateReadingMinutes} from '../../domain/articles';
+import {estimateReadingMinutes} from '../../domain/articles/readingTime';
 import {useCourse} from '../../hooks/academy/useCourse';
 import {joinDetails} from '../../i18n/formatting';
 import type {ScreenProps} from '../../navigation/routes';

@@ -8,7 +8,7 @@ import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {GuillochePattern} from '../../../components/drawings/GuillochePattern';
 import {HeroCard} from '../../../components/HeroCard';
-import {estimateReadingMinutes} from '../../../domain/articles';
+import {estimateReadingMinutes} from '../../../domain/articles/readingTime';
 import {formatDate} from '../../../i18n/formatting';
 import type {Letter} from '../../../models/letter';
 
@@ -44,7 +44,7 @@ export function LetterCard({
       <HeroCard
         onPress={openLetter}
         decoration={
-          <GuillochePattern size={240} className="absolute -right-20 -top-32" />
+          <GuillochePattern size={240} className="absolute -right-24 -top-36" />
         }
         className="gap-2">
         {dateRow}

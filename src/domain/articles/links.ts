@@ -1,10 +1,4 @@
-const WORDS_PER_MINUTE = 200;
-
 /** A link in a letter or lesson must not be able to start a call or open an arbitrary app. */
 export function isAllowedLink(url: string): boolean {
   return /^(https?:\/\/|mailto:)/i.test(url);
-}
-
-export function estimateReadingMinutes(text: string): number {
-  return Math.ceil(text.split(/\s+/).length / WORDS_PER_MINUTE);
 }
