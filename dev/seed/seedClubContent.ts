@@ -4,7 +4,7 @@ import {buildProgressId} from '../../src/services/lessonProgressService';
 import {writeServerDocuments, writeServerRecords} from '../backend/serverData';
 import {buildSeedThreads} from './clubContent/deskThreads';
 import {LEAF_MODULE} from './clubContent/leafModule';
-import {SEED_LETTERS} from './clubContent/letters';
+import {LETTER_SIGNATURE, SEED_LETTERS} from './clubContent/letters';
 import {SEED_LOUNGES} from './clubContent/lounges';
 import {STORAGE_MODULE} from './clubContent/storageModule';
 import {TASTING_MODULE} from './clubContent/tastingModule';
@@ -53,6 +53,7 @@ async function seedAcademy(now: Date): Promise<void> {
 export async function seedClubContent(now: Date): Promise<void> {
   const letters = SEED_LETTERS.map((letter, index) => ({
     ...letter,
+    body: `${letter.body}\n\n${LETTER_SIGNATURE}`,
     issuedOn: toCalendarDate(subWeeks(previousFriday(now), index)),
   }));
   await Promise.all([

@@ -1,3 +1,5 @@
+export const LETTER_SIGNATURE = '*Inés Duarte, for the committee*';
+
 /** Newest first, one week apart. */
 export const SEED_LETTERS = [
   {
@@ -13,9 +15,7 @@ A slow drift matters less than a sudden swing. If the figure falls, add water a 
 
 We open a cabinet of Lusitanias after the next dinner. It was laid down the year the club moved into the Library Room, and nobody has been allowed near it since.
 
-If you have replied and cannot come, please say so early. There is nearly always someone waiting for the chair.
-
-*Inés Duarte, for the committee*`,
+If you have replied and cannot come, please say so early. There is nearly always someone waiting for the chair.`,
   },
   {
     id: 'in-praise-of-the-small-cigar',
@@ -28,18 +28,16 @@ A slim cigar asks more of the roller and of the smoker. Hurry it and it turns ho
 
 - **Partagás Shorts**, after lunch.
 - **Trinidad Reyes**, with the first coffee.
-- **Montecristo No. 4**, for the guest who says that they do not mind.
+- **Montecristo No. 4**, for the guest who says that anything will do.
 
-All three are in the register. Mark the ones that you would like to try.
-
-*Inés Duarte, for the committee*`,
+All three are in the register. Mark the ones that you would like to try.`,
   },
   {
     id: 'what-the-blind-tasting-taught-us',
     title: 'What the blind tasting taught us',
     body: `Dear members, eighteen of us sat down to three robustos with their bands removed. We were confident, and we were mostly wrong.
 
-| Cigar | Named by |
+| Cigar | Recognised by |
 | --- | --- |
 | Serie D No. 4 | Nine |
 | Epicure No. 2 | Seven |
@@ -54,7 +52,7 @@ We shall do it again, and the committee has agreed to be humbled with everyone e
   {
     id: 'three-evenings-in-madrid',
     title: 'Three evenings in Madrid',
-    body: `Dear members, a member who travels more than is good for him reports on the three rooms that we know in Madrid.
+    body: `Dear members, our treasurer, who travels more than is good for him, reports on the three rooms that we know in Madrid.
 
 **Salón del Prado** is for conversation, and for sherry. **La Vitola** will keep your travelling case in a locker for a week. **Azotea de Alcalá** has the view, though the wind smokes half of the cigar for you.
 

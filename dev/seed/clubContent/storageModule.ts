@@ -34,7 +34,7 @@ Type a code when you add a box, and the app reads it for you.`,
 
 - **Full cigars** usually have the most to gain.
 - **Light cigars** can fade if they are kept too long.
-- **A poor cigar** becomes an old poor cigar.
+- **A poor cigar** only gets older.
 
 Collectors disagree about how long is best, so trust your own notes. Smoke one when the box arrives, then one a year, and write each of them down.`,
     },
@@ -48,7 +48,7 @@ Collectors disagree about how long is best, so trust your own notes. Smoke one w
 
 ## If you find a hole
 
-Discard that cigar. Seal the others in two bags, freeze them for a week, and let them warm for a day in the refrigerator before they go back.`,
+Discard that cigar. Seal the others in two bags and freeze them for a week, then give them a day in the fridge and a day in the room before they go back.`,
     },
   ],
 };
