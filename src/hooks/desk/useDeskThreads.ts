@@ -26,6 +26,8 @@ function useThreadSource(
       schema: deskThreadSchema,
       filter: {field, value},
       isLive: true,
+      // Other members' threads are not stored on a staff phone.
+      isMemoryOnly: field !== 'memberId',
     }),
     [field, value],
   );

@@ -16,7 +16,7 @@ export type ClubRoutes = {
   LetterList: undefined;
   Letter: {letterId: string};
   DeskThreadList: undefined;
-  NewDeskThread: undefined;
+  NewDeskThread: {requestSubject?: string} | undefined;
   DeskThread: {threadId: string};
   DeskInbox: undefined;
 };

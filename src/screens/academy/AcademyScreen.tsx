@@ -41,7 +41,10 @@ export function AcademyScreen(): ReactNode {
             icon="teacher"
             title={t('empty.title')}
             message={t('empty.message')}>
-            <NewThreadButton label={t('empty.action')} />
+            <NewThreadButton
+              label={t('empty.action')}
+              requestSubject={t('empty.requestSubject')}
+            />
           </EmptyState>
         </ContentFallback>
       )}

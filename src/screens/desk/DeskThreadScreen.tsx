@@ -46,7 +46,7 @@ export function DeskThreadScreen({
     <StackScreen
       title={isOwnThread ? t('title') : thread.memberName}
       action={<ThreadMenu thread={thread} />}
-      footer={<MessageComposer thread={thread} />}>
+      footer={<MessageComposer thread={thread} isOwnThread={isOwnThread} />}>
       <MessageList thread={thread} isOffline={state.isOffline} />
     </StackScreen>
   );

@@ -12,14 +12,19 @@ import {LONG_TEXT_MAX_LENGTH} from '../../constants/limits';
 import {showToast} from '../../hooks/app/toasts';
 import {useDiscardGuard} from '../../hooks/app/useDiscardGuard';
 import {useCreateThread} from '../../hooks/desk/useDeskActions';
-import {deskCategorySchema} from '../../models/deskThread';
+import {deskCategorySchema, type DeskCategory} from '../../models/deskThread';
+import type {ScreenProps} from '../../navigation/routes';
 import {newThreadFormSchema} from './deskForms';
 
-export function NewDeskThreadScreen(): ReactNode {
+export function NewDeskThreadScreen({
+  route,
+}: ScreenProps<'NewDeskThread'>): ReactNode {
   const {t} = useTranslation('desk');
+  const subject = route.params?.requestSubject ?? '';
+  const category: DeskCategory = subject ? 'request' : 'question';
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(newThreadFormSchema),
-    defaultValues: {subject: '', category: 'question' as const, text: ''},
+    defaultValues: {subject, category, text: ''},
   });
   const closeForm = useDiscardGuard(formState.isDirty);
   const createAction = useCreateThread(() => {

@@ -13,14 +13,18 @@ import {AppError} from '../../models/appError';
 
 const member = buildMember();
 
-async function renderDraft(draft, {sendDeskMessage, ...threadFields} = {}) {
+function renderThread({sendDeskMessage, ...threadFields} = {}) {
   const thread = buildDeskThread({memberId: member.id, ...threadFields});
-  const app = await renderScreen('DeskThread', {
+  return renderScreen('DeskThread', {
     member,
     params: {threadId: thread.id},
     documents: {deskThreads: [thread]},
     functions: {sendDeskMessage},
   });
+}
+
+async function renderDraft(draft, options = {}) {
+  const app = await renderThread(options);
   const field = await screen.findByLabelText('Write a reply');
   await app.user.paste(field, draft);
   return {...app, field};
@@ -58,18 +62,15 @@ describe('DeskThreadScreen', () => {
     );
   });
 
-  it('names the message limit in a full thread', async () => {
-    await renderDraft('', {
+  it('offers a new request instead of the reply field of a full thread', async () => {
+    await renderThread({
       messages: Array.from({length: DESK_MESSAGE_MAX_COUNT}, () =>
         buildDeskMessage(),
       ),
     });
 
-    expect(
-      screen.getByText(`reached ${DESK_MESSAGE_MAX_COUNT} messages`, {
-        exact: false,
-      }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('New request')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Write a reply')).toBeNull();
   });
 });
 

@@ -23,7 +23,10 @@ export function LoungeMapScreen(): ReactNode {
           icon="location"
           title={t('empty.title')}
           message={t('empty.message')}>
-          <NewThreadButton label={t('empty.action')} />
+          <NewThreadButton
+            label={t('empty.action')}
+            requestSubject={t('empty.requestSubject')}
+          />
         </EmptyState>
       </ContentFallback>
     </StackScreen>

@@ -9,6 +9,7 @@ import {useDiscardGuard} from '../../../hooks/app/useDiscardGuard';
 import {useSendMessage} from '../../../hooks/desk/useDeskActions';
 import type {DeskThread} from '../../../models/deskThread';
 import {messageFieldSchema} from '../deskForms';
+import {NewThreadButton} from './NewThreadButton';
 import {SendButton} from './SendButton';
 
 /** Keeps what was typed while `sentText` was being sent. */
@@ -19,7 +20,15 @@ function removeSentText(draft: string, sentText: string): string {
     : draft;
 }
 
-export function MessageComposer({thread}: {thread: DeskThread}): ReactNode {
+interface MessageComposerProps {
+  thread: DeskThread;
+  isOwnThread: boolean;
+}
+
+export function MessageComposer({
+  thread,
+  isOwnThread,
+}: MessageComposerProps): ReactNode {
   const {t} = useTranslation(['desk', 'errors']);
   const [draft, setDraft] = useState('');
   const text = normalizeTypedText(draft);
@@ -28,6 +37,16 @@ export function MessageComposer({thread}: {thread: DeskThread}): ReactNode {
     setDraft(currentDraft => removeSentText(currentDraft, sentText)),
   );
   useDiscardGuard(hasText);
+
+  // A draft stays visible if the other side's message fills the thread.
+  if (isThreadFull(thread) && !hasText) {
+    return (
+      <>
+        <Notice icon="info" message={t('errors:deskThreadFull')} />
+        {isOwnThread && <NewThreadButton label={t('newThread')} />}
+      </>
+    );
+  }
 
   function getLimitMessage(): string | undefined {
     if (isThreadFull(thread)) {
