@@ -16,6 +16,7 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {scrollToText} from '../support/diaryActions';
 import {test} from '../support/test';
 
 // The last test adds club content, which the others must not see.
@@ -26,7 +27,7 @@ test('lounges', async ({page}) => {
   await pressButton(page, 'Open menu');
   await findText(page, '42%').waitFor();
   await captureScreen(page, 'club-menu');
-  await pressButton(page, 'Places');
+  await pressButton(page, /^Places/);
   await findText(page, 'Madrid').waitFor();
   await captureScreen(page, 'lounges');
   await pressButton(page, 'Madrid: 3 lounges');
@@ -70,6 +71,23 @@ test('letters', async ({page}) => {
   await captureScreen(page, 'letters');
 });
 
+// One line with escaped line breaks, as staff enter it in the console.
+const CONSOLE_BODY = [
+  '<p>Dear members, the <b>spring list</b> is in.<br>See <a href="https://anilla.example">the website</a>.</p>',
+  '## The list',
+  '| Cigar | Vitola | Length | Ring | Strength |',
+  '|---|---|---|---|---|',
+  '| Montecristo No. 2 | Pirámides | 156 mm | 52 | Medium<br>to full |',
+  '| Partagás Lusitanias | Prominentes | 194 mm | | Full |',
+  '',
+  '![A cabinet of fifty](https://anilla.example/cabinet.jpg)',
+  '',
+  'Order by Friday.',
+  '---',
+  'Inés Duarte',
+  'For the committee',
+].join('\\n');
+
 test.describe('with 120-character names', () => {
   const id = 'screenshot-long-name';
   const name = 'The Gran Salón of the Honourable Company of Rollers '
@@ -79,7 +97,7 @@ test.describe('with 120-character names', () => {
     lounges: buildLounge({id, name, city: 'Artemisa', lat: 22.81, lng: -82.76}),
     academyModules: buildAcademyModule({id, title: name, order: 0}),
     lessons: buildLesson({id, moduleId: id, title: name}),
-    letters: buildLetter({id, title: name}),
+    letters: buildLetter({id, title: name, body: CONSOLE_BODY}),
   });
 
   test.beforeEach(() =>
@@ -109,5 +127,7 @@ test.describe('with 120-character names', () => {
     await pressButton(page, /^Letters/);
     await pressButton(page, /The Gran Salón/);
     await captureScreen(page, 'letter-long-name');
+    await scrollToText(page, 'The list');
+    await captureScreen(page, 'letter-from-console');
   });
 });

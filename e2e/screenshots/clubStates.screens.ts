@@ -16,6 +16,7 @@ const MENU_ROWS = {
   lounges: 'Places',
   academy: 'Academy',
   letters: 'Letters',
+  desk: 'Club desk',
   'desk-inbox': 'Desk Inbox',
 };
 
@@ -45,7 +46,11 @@ test('club screens with no content', async ({page}) => {
   // No module is a valid lounge, lesson, letter or thread, so each list is empty.
   await redirectQueries(page, 'academyModules');
   await signIn(page, await createTestMember({role: 'staff'}));
-  await captureEachScreen(page, 'empty', /^No \w+s yet$|^Nobody is waiting$/);
+  await captureEachScreen(
+    page,
+    'empty',
+    /^(No \w+s yet|How can we help\?|Nobody is waiting)$/,
+  );
 });
 
 test('club screens that cannot load', async ({page}) => {
@@ -65,4 +70,24 @@ test('club screens with no cache', async ({page}) => {
   await goOffline(page);
   await page.reload();
   await captureEachScreen(page, 'no-cache', /^You are offline$/);
+});
+
+test('club screens that are missing or refused', async ({page}) => {
+  const targets = {
+    'lesson-missing': {name: 'Lesson', params: {lessonId: 'missing'}},
+    'letter-missing': {name: 'Letter', params: {letterId: 'missing'}},
+    'desk-thread-missing': {name: 'DeskThread', params: {threadId: 'missing'}},
+    'desk-inbox-refused': {name: 'DeskInbox'},
+  };
+  await signIn(page, await createTestMember());
+  for (const [screenName, target] of Object.entries(targets)) {
+    await page.evaluate(
+      notification =>
+        window.fakeGateways.notifications.pressNotification(notification),
+      {target},
+    );
+    await findText(page, /not found$|^For club staff$/).waitFor();
+    await captureScreen(page, screenName);
+    await pressButton(page, 'Back');
+  }
 });

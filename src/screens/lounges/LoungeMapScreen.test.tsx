@@ -31,6 +31,14 @@ describe('LoungeMapScreen', () => {
     expect(screen.getByLabelText('Paris: 1 lounge')).toBeOnTheScreen();
   });
 
+  it('highlights the pin of a lounge that is pressed in the list', async () => {
+    const {user} = await renderScreen('LoungeMap', {documents: {lounges}});
+
+    await user.press(await screen.findByText('Harcourt & Vane'));
+
+    expect(screen.getByLabelText('London: 1 lounge')).toBeSelected();
+  });
+
   it('lists the other lounges when one document is malformed', async () => {
     const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
 
@@ -38,7 +46,7 @@ describe('LoungeMapScreen', () => {
       documents: {lounges: [buildLounge({lat: 515.07}), ...lounges]},
     });
 
-    expect(await screen.findAllByText('Directions')).toHaveLength(3);
+    expect(await screen.findAllByLabelText(/^Directions/)).toHaveLength(3);
     warningSpy.mockRestore();
   });
 });

@@ -11,6 +11,7 @@ import {useMember} from '../../hooks/session/useSession';
 import {
   AcademyProgressLabel,
   DeskReplyBadge,
+  LoungeCountLabel,
   OpenThreadBadge,
   UnreadLetterBadge,
 } from './components/menuAccessories';
@@ -49,6 +50,7 @@ export function ClubMenuScreen({onClose}: {onClose: () => void}): ReactNode {
             <ListRow
               icon="location"
               label={t('lounges')}
+              accessory={<LoungeCountLabel />}
               onPress={() => navigate('LoungeMap')}
             />
             <ListRow

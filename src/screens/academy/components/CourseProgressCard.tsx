@@ -10,10 +10,11 @@ import {
   findFirstIncompleteLesson,
   type CourseLesson,
 } from '../../../domain/academy/course';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {ProgressRing} from './ProgressRing';
 
-// Below this window width, a long word in the title style does not fit beside the ring.
-const WIDE_WINDOW_WIDTH = 360;
+// With less width than this beside the ring, the text moves below it.
+const MIN_TEXT_WIDTH = 120;
 
 export function CourseProgressCard({
   lessons,
@@ -22,17 +23,19 @@ export function CourseProgressCard({
 }): ReactNode {
   const {t} = useTranslation('academy');
   const {navigate} = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < WIDE_WINDOW_WIDTH;
+  const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const nextLesson = findFirstIncompleteLesson(lessons);
   return (
     <HeroCard
       onPress={
         nextLesson && (() => navigate('Lesson', {lessonId: nextLesson.id}))
       }
-      className="m-1 flex-row items-center gap-4">
+      className="m-1 flex-row flex-wrap items-center gap-4">
       <ProgressRing percent={calculatePercentComplete(lessons)} />
-      <View className="flex-1 gap-0.5">
+      <View
+        className="shrink grow gap-0.5"
+        style={{flexBasis: MIN_TEXT_WIDTH * fontScale}}>
         <AppText variant="overline">
           {nextLesson ? t('upNext') : t('finished.overline')}
         </AppText>

@@ -50,10 +50,14 @@ export function LoungeMap({lounges, isOffline}: LoungeMapProps): ReactNode {
     [lounges, camera.zoom],
   );
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
+  // A lounge pressed in the list has its pin highlighted, without filtering the list.
+  const [locatedId, setLocatedId] = useState<string | null>(null);
+  const highlightedIds = locatedId ? new Set([locatedId]) : selectedIds;
 
   function selectLounges(pinLounges: Lounge[]): void {
     haptics.triggerFeedback('selection');
     setSelectedIds(new Set(pinLounges.map(lounge => lounge.id)));
+    setLocatedId(null);
     const fittedCamera = fitCamera(pinLounges, size, padding);
     const canSplit = clusterLounges(pinLounges, fittedCamera.zoom).length > 1;
     if (canSplit) {
@@ -61,8 +65,14 @@ export function LoungeMap({lounges, isOffline}: LoungeMapProps): ReactNode {
     }
   }
 
+  function locateLounge(lounge: Lounge): void {
+    setLocatedId(lounge.id);
+    moveCamera(fitCamera([lounge], size, padding));
+  }
+
   function clearSelection(): void {
     setSelectedIds(new Set());
+    setLocatedId(null);
     moveCamera(fitCamera(lounges, size, padding));
   }
 
@@ -72,7 +82,7 @@ export function LoungeMap({lounges, isOffline}: LoungeMapProps): ReactNode {
     count: cluster.lounges.length,
     label: formatClusterLabel(cluster.lounges),
     accessibilityLabel: describeCluster(cluster.lounges),
-    isSelected: cluster.lounges.some(lounge => selectedIds.has(lounge.id)),
+    isSelected: cluster.lounges.some(lounge => highlightedIds.has(lounge.id)),
     onPress: () => selectLounges(cluster.lounges),
   }));
 
@@ -93,7 +103,7 @@ export function LoungeMap({lounges, isOffline}: LoungeMapProps): ReactNode {
         selectedLounges={lounges.filter(lounge => selectedIds.has(lounge.id))}
         collapsedHeight={sheetHeight}
         expandedHeight={height - headerBottom}
-        onLocate={lounge => moveCamera(fitCamera([lounge], size, padding))}
+        onLocate={locateLounge}
         onClearSelection={clearSelection}
       />
     </View>

@@ -1,3 +1,4 @@
+// The menu mounts at sign-in, so these also cache their lists for offline use.
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
@@ -9,6 +10,15 @@ import {
   useOwnThreads,
 } from '../../../hooks/desk/useDeskThreads';
 import {useLetters} from '../../../hooks/letters/useLetters';
+import {useLounges} from '../../../hooks/lounges/useLounges';
+
+export function LoungeCountLabel(): ReactNode {
+  const {t} = useTranslation('lounges');
+  const count = useLounges().documents.length;
+  return (
+    count > 0 && <AppText variant="caption">{t('count', {count})}</AppText>
+  );
+}
 
 export function AcademyProgressLabel(): ReactNode {
   const {t} = useTranslation('academy');
