@@ -62,3 +62,7 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+::selection {
+  background: rgb(140 140 140 / 40%);
+}

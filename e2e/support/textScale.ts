@@ -8,7 +8,12 @@ export function setTextScale(page: Page, textScale: number) {
       const fiberKey = Object.keys(element).find(key =>
         key.startsWith('__reactFiber'),
       );
-      for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      // React alternates between two fibers; the current one holds the element's props.
+      const props = element[fiberKey.replace('Fiber', 'Props')];
+      const hostFiber = element[fiberKey];
+      const currentFiber =
+        hostFiber.memoizedProps === props ? hostFiber : hostFiber.alternate;
+      for (let fiber = currentFiber; fiber; fiber = fiber.return) {
         const {allowFontScaling, maxFontSizeMultiplier} =
           fiber.memoizedProps ?? {};
         if (allowFontScaling === false || maxFontSizeMultiplier) {
