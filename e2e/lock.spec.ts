@@ -3,7 +3,7 @@ import {createTestMember} from '../dev/testing/testMembers';
 import {
   acceptLockOffer,
   confirmSignOut,
-  leaveApp,
+  simulateBackgroundPeriod,
   openLockOffer,
   setPromptResult,
 } from './support/accountActions';
@@ -23,7 +23,7 @@ async function typeFirstThird(page) {
 
 async function cancelUnlockAfterTwentyMinutes(page) {
   await setPromptResult(page, 'cancelled');
-  await leaveApp(page, 20);
+  await simulateBackgroundPeriod(page, 20);
 }
 
 async function unlockApp(page) {

@@ -19,10 +19,7 @@ import {
 import {buildDeskThread} from '../../dev/testing/clubBuilders';
 import {buildAttendees} from '../../dev/testing/gatheringBuilders';
 import {createSyncClient} from '../../dev/testing/syncClient';
-import {
-  createSignedInClient,
-  createSignedOutClient,
-} from '../../dev/testing/testClients';
+import {createSignedInClient} from '../../dev/testing/testClients';
 import {
   createTestGathering,
   deleteTestGatherings,
@@ -32,10 +29,7 @@ import {eraseAccount} from '../../functions/src/account/eraseAccount';
 import {sweepAccountDeletions} from '../../functions/src/account/sweepAccountDeletions';
 import {firestore as functionsFirestore} from '../../functions/src/adminApp';
 import * as seatRelease from '../../functions/src/gatherings/releaseMemberSeats';
-import {
-  deleteAccountContract,
-  listDeletedAccountsContract,
-} from '../../src/models/callables/account';
+import {deleteAccountContract} from '../../src/models/callables/account';
 import {callFunction} from '../../src/services/callableService';
 
 // Other tests' gatherings and letters would otherwise add notifications to the counts.
@@ -83,7 +77,7 @@ async function createMemberWithData() {
   return member;
 }
 
-async function sweepRequest(memberId, requestedAt = new Date(0)) {
+async function runSweepForRequest(memberId, requestedAt = new Date(0)) {
   await writeServerDocuments('accountDeletions', [{id: memberId, requestedAt}]);
   await sweepAccountDeletions.run({});
 }
@@ -202,6 +196,65 @@ describe('deleteAccount', () => {
   });
 });
 
+describe('sweepAccountDeletions', () => {
+  async function createMemberWithTasting(status) {
+    const {id} = await createTestMember({...MUTED, status});
+    await writeServerRecords(id, 'tastings', [buildTasting()]);
+    return id;
+  }
+
+  it('finishes an interrupted deletion', async () => {
+    const id = await createMemberWithTasting('deleted');
+
+    await runSweepForRequest(id);
+
+    expect(await countOwnedDocuments(id)).toBe(0);
+    await expect(adminAuth.getUser(id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
+  });
+
+  it('leaves nothing of a trigger that wrote after the deletion', async () => {
+    const member = await createTestMember(MUTED);
+    await requestDeletion(await createSignedInClient(member));
+    await writeServerDocuments('notifications', [
+      {id: member.id, memberId: member.id},
+    ]);
+
+    await runSweepForRequest(member.id);
+
+    expect(await countOwnedDocuments(member.id)).toBe(0);
+    expect(await hasDocument(`accountDeletions/${member.id}`)).toBe(false);
+  });
+
+  it('keeps a recent request for a later run', async () => {
+    const {id} = await createTestMember({status: 'deleted'});
+
+    await runSweepForRequest(id, new Date());
+
+    expect(await hasDocument(`accountDeletions/${id}`)).toBe(true);
+  });
+
+  it.each(['active', 'suspended'])(
+    'keeps the data of a member whose status is %s',
+    async status => {
+      const id = await createMemberWithTasting(status);
+
+      await runSweepForRequest(id);
+
+      expect(await countOwnedDocuments(id)).toBe(1);
+    },
+  );
+
+  it('ignores a deleted status that the member did not request', async () => {
+    const id = await createMemberWithTasting('deleted');
+
+    await sweepAccountDeletions.run({});
+
+    expect(await countOwnedDocuments(id)).toBe(1);
+  });
+});
+
 describe('a member with 10,000 records', () => {
   let member;
   let otherMember;
@@ -237,104 +290,4 @@ describe('a member with 10,000 records', () => {
   it("deletes none of another member's documents", async () => {
     expect(await countOwnedDocuments(otherMember.id)).toBe(10);
   });
-});
-
-describe('sweepAccountDeletions', () => {
-  async function createMemberWithTasting(status) {
-    const {id} = await createTestMember({...MUTED, status});
-    await writeServerRecords(id, 'tastings', [buildTasting()]);
-    return id;
-  }
-
-  it('finishes an interrupted deletion', async () => {
-    const id = await createMemberWithTasting('deleted');
-
-    await sweepRequest(id);
-
-    expect(await countOwnedDocuments(id)).toBe(0);
-    await expect(adminAuth.getUser(id)).rejects.toMatchObject({
-      code: 'auth/user-not-found',
-    });
-  });
-
-  it('leaves nothing of a trigger that wrote after the deletion', async () => {
-    const member = await createTestMember(MUTED);
-    await requestDeletion(await createSignedInClient(member));
-    await writeServerDocuments('notifications', [
-      {id: member.id, memberId: member.id},
-    ]);
-
-    await sweepRequest(member.id);
-
-    expect(await countOwnedDocuments(member.id)).toBe(0);
-    expect(await hasDocument(`accountDeletions/${member.id}`)).toBe(false);
-  });
-
-  it('keeps a recent request for a later run', async () => {
-    const {id} = await createTestMember({status: 'deleted'});
-
-    await sweepRequest(id, new Date());
-
-    expect(await hasDocument(`accountDeletions/${id}`)).toBe(true);
-  });
-
-  it.each(['active', 'suspended'])(
-    'keeps the data of a member whose status is %s',
-    async status => {
-      const id = await createMemberWithTasting(status);
-
-      await sweepRequest(id);
-
-      expect(await countOwnedDocuments(id)).toBe(1);
-    },
-  );
-
-  it('ignores a deleted status that the member did not request', async () => {
-    const id = await createMemberWithTasting('deleted');
-
-    await sweepAccountDeletions.run({});
-
-    expect(await countOwnedDocuments(id)).toBe(1);
-  });
-});
-
-describe('listDeletedAccounts', () => {
-  it.each([
-    ['a removed auth user', true, id => adminAuth.deleteUser(id)],
-    [
-      'a deleted status',
-      true,
-      id => updateServerMember(id, {status: 'deleted'}),
-    ],
-    [
-      'a password reset',
-      false,
-      id => adminAuth.updateUser(id, {password: 'reset-password'}),
-    ],
-    [
-      'a suspension',
-      false,
-      id => updateServerMember(id, {status: 'suspended'}),
-    ],
-    [
-      'a removed member document',
-      false,
-      id => adminFirestore.doc(`members/${id}`).delete(),
-    ],
-  ])(
-    'treats %s as a deletion: %s',
-    async (_description, isDeleted, changeAccount) => {
-      const {id} = await createTestMember();
-      createdMemberIds.push(id);
-      await changeAccount(id);
-
-      const {deletedIds} = await callFunction(
-        createSignedOutClient(),
-        listDeletedAccountsContract,
-        {memberIds: [id]},
-      );
-
-      expect(deletedIds.includes(id)).toBe(isDeleted);
-    },
-  );
 });

@@ -13,7 +13,7 @@ export function setAppState(appState) {
 }
 
 /** Moves the app to the background, and back after the wall clock has advanced by `seconds`. */
-export async function leaveApp(seconds) {
+export async function simulateBackgroundPeriod(seconds) {
   const clock = jest.spyOn(Date, 'now');
   clock.mockReturnValue(Date.now() - seconds * 1000);
   await setAppState('background');

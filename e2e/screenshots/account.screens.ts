@@ -1,7 +1,7 @@
 import {createTestMember} from '../../dev/testing/testMembers';
 import {
   acceptLockOffer,
-  leaveApp,
+  simulateBackgroundPeriod,
   openLockOffer,
   setPromptResult,
   setVisibility,
@@ -97,7 +97,7 @@ test('lock screens', async ({page}) => {
   await setVisibility(page, 'hidden');
   await captureScreen(page, 'lock-cover');
   await setPromptResult(page, 'cancelled');
-  await leaveApp(page, 6);
+  await simulateBackgroundPeriod(page, 6);
   await captureScreen(page, 'lock');
   await setPromptResult(page, 'failed');
   await pressButton(page, 'Unlock with Face ID');

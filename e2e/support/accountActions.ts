@@ -43,7 +43,7 @@ export function setVisibility(
   }, visibilityState);
 }
 
-export async function leaveApp(page: Page, minutes: number) {
+export async function simulateBackgroundPeriod(page: Page, minutes: number) {
   await setVisibility(page, 'hidden');
   await page.evaluate(offsetMs => {
     const readClock = Date.now;

@@ -1,5 +1,5 @@
 import {
-  leaveApp,
+  simulateBackgroundPeriod,
   pressButton,
   renderAppWithLock,
   renderLockOffer,
@@ -18,7 +18,7 @@ const queryHomeTab = (options = {}) =>
 
 async function lockAndCancelPrompt({gateways}) {
   gateways.biometrics.setPromptResult('cancelled');
-  await leaveApp(1200);
+  await simulateBackgroundPeriod(1200);
   gateways.biometrics.setPromptResult('success');
 }
 
@@ -89,7 +89,7 @@ describe('the lock', () => {
       const authenticate = jest.spyOn(gateways.biometrics, 'authenticate');
       gateways.biometrics.setPromptResult('cancelled');
 
-      await leaveApp(seconds);
+      await simulateBackgroundPeriod(seconds);
       await setAppState('inactive');
       await setAppState('active');
 
