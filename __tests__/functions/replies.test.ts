@@ -1,4 +1,3 @@
-import {countBy} from 'es-toolkit/array';
 import {adminFirestore} from '../../dev/backend/emulatorAdmin';
 import {updateServerMember} from '../../dev/backend/serverData';
 import {
@@ -6,10 +5,6 @@ import {
   readServerRsvps,
 } from '../../dev/backend/serverGatherings';
 import {buildAttendees} from '../../dev/testing/gatheringBuilders';
-import {
-  createMemberClients,
-  sendSimultaneousReplies,
-} from '../../dev/testing/simultaneousReplies';
 import {createSignedInClient} from '../../dev/testing/testClients';
 import {
   createTestGathering,
@@ -202,20 +197,5 @@ describe('releaseMemberSeats', () => {
 
     const snapshot = await adminFirestore.doc(`attendeeLists/${id}`).get();
     expect(snapshot.data()).toEqual({attendees: []});
-  });
-});
-
-describe('200 simultaneous replies for 20 seats', () => {
-  it('give 20 going and 180 waitlisted', async () => {
-    const {id} = await createTestGathering({capacity: 20});
-
-    const responseCounts = await sendSimultaneousReplies(
-      await createMemberClients(200),
-      id,
-    );
-
-    const storedCounts = countBy(await readServerRsvps(id), rsvp => rsvp.state);
-    expect(responseCounts).toEqual({going: 20, waitlisted: 180});
-    expect(storedCounts).toEqual({going: 20, waitlisted: 180});
   });
 });

@@ -1,38 +1,44 @@
 import {countBy} from 'es-toolkit/array';
-import {replyToGatheringContract} from '../../src/models/callables/gatherings';
-import {callFunction} from '../../src/services/callableService';
-import type {FirebaseClient} from '../../src/services/firebaseClient';
+import type {CallableRequest} from 'firebase-functions/https';
+import type {replyToGathering} from '../../functions/src/gatherings/replies';
+import {adminFirestore} from '../backend/emulatorAdmin';
+import {writeServerDocuments} from '../backend/serverData';
 import {buildMember} from './builders';
-import {createSignedInClient} from './testClients';
-import {createTestMember} from './testMembers';
 
-// The emulator runs four requests at a time and queues the others.
-const QUEUED_REQUEST_TIMEOUT_MS = 110_000;
-
-export function createMemberClients(count: number): Promise<FirebaseClient[]> {
-  // Otherwise every gathering that a later test creates would notify each of these members.
+/** Creates `count` member documents for the duration of `operation`. */
+export async function withTemporaryMembers<T>(
+  count: number,
+  operation: (memberIds: string[]) => Promise<T>,
+): Promise<T> {
+  // Otherwise each gathering that another test creates would notify all of these members.
   const notifyPrefs = {...buildMember().notifyPrefs, gatherings: false};
-  return Promise.all(
-    Array.from({length: count}, async () =>
-      createSignedInClient(await createTestMember({notifyPrefs})),
-    ),
-  );
+  const members = Array.from({length: count}, () => buildMember({notifyPrefs}));
+  await writeServerDocuments('members', members);
+  try {
+    return await operation(members.map(member => member.id));
+  } finally {
+    const batch = adminFirestore.batch();
+    members.forEach(({id}) =>
+      batch.delete(adminFirestore.doc(`members/${id}`)),
+    );
+    await batch.commit();
+  }
 }
 
-/** Sends "going" from every client at once, and returns the number of responses per state. */
+/**
+ * Replies "going" for every member at once, and returns the number of responses per state.
+ * It runs the function `instances` directly: the emulator serves only four requests at a time.
+ */
 export async function sendSimultaneousReplies(
-  clients: FirebaseClient[],
+  instances: (typeof replyToGathering)[],
+  memberIds: string[],
   gatheringId: string,
 ): Promise<Record<string, number>> {
-  const results = await Promise.all(
-    clients.map(client =>
-      callFunction(
-        client,
-        replyToGatheringContract,
-        {gatheringId, reply: 'going'},
-        QUEUED_REQUEST_TIMEOUT_MS,
-      ),
-    ),
+  const data = {gatheringId, reply: 'going'};
+  const responses = instances.flatMap((instance, instanceIndex) =>
+    memberIds
+      .filter((_id, index) => index % instances.length === instanceIndex)
+      .map(uid => instance.run({auth: {uid}, data} as CallableRequest)),
   );
-  return countBy(results, result => result.state);
+  return countBy(await Promise.all(responses), response => response.state);
 }

@@ -1,12 +1,10 @@
-import {uniq} from 'es-toolkit/array';
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import {calculateAttendanceCounts} from '../../../src/domain/gatherings/attendanceCounts';
 import {
   applyRsvpEvent,
   findAttendee,
-  isReplyEvent,
-  type RsvpErrorCode,
   type RsvpEvent,
+  type RsvpTransition,
 } from '../../../src/domain/gatherings/rsvpTransitions';
 import {
   attendeeListSchema,
@@ -15,7 +13,6 @@ import {
 import {gatheringSchema} from '../../../src/models/gathering';
 import {buildRsvpId} from '../../../src/models/rsvp';
 import {firestore} from '../adminApp';
-import {findMembershipError, type MembershipErrorCode} from '../membership';
 import {parseSnapshot} from '../parseSnapshot';
 import {
   buildNotGoingUpdate,
@@ -23,25 +20,9 @@ import {
   type RsvpUpdate,
 } from './rsvpUpdates';
 
-export interface RsvpResult {
-  /** The attendee list directly after the event. */
-  attendees: Attendee[];
-  errorCode: RsvpErrorCode | MembershipErrorCode | null;
-}
-
-async function readReplyingMembers(
-  events: RsvpEvent[],
-): Promise<DocumentSnapshot[]> {
-  const references = uniq(
-    events.filter(isReplyEvent).map(event => event.memberId),
-  ).map(memberId => firestore.doc(`members/${memberId}`));
-  return references.length > 0 ? firestore.getAll(...references) : [];
-}
-
-/** Writes the list, its counts and the changed RSVPs atomically, unless a snapshot is stale. */
+/** Writes the list, its counts and the changed RSVPs atomically, unless `listSnapshot` is stale. */
 async function writeAttendees(
   listSnapshot: DocumentSnapshot,
-  memberSnapshots: DocumentSnapshot[],
   attendees: Attendee[],
   rsvpUpdates: RsvpUpdate[],
 ): Promise<void> {
@@ -51,13 +32,6 @@ async function writeAttendees(
     batch.update(ref, {attendees}, {lastUpdateTime: updateTime});
   } else {
     batch.create(ref, {attendees});
-  }
-  // This write changes nothing. Its precondition fails after a concurrent suspension or deletion.
-  for (const member of memberSnapshots) {
-    if (!findMembershipError(member)) {
-      const lastUpdateTime = member.updateTime;
-      batch.update(member.ref, {status: 'active'}, {lastUpdateTime});
-    }
   }
   const {id, ...counts} = calculateAttendanceCounts(gatheringId, attendees);
   batch.set(firestore.doc(`attendanceCounts/${id}`), counts);
@@ -72,48 +46,40 @@ async function writeAttendees(
 }
 
 /**
- * Applies `events` in order with one commit, and returns the result of each.
- * Rejects if the attendee list or a replying member changes between the read and the commit.
+ * Applies `events` in order with one commit, and returns the transition of each.
+ * Rejects if the attendee list changes between the read and the commit.
  */
 export async function commitRsvpBatch(
   gatheringId: string,
   events: RsvpEvent[],
-): Promise<RsvpResult[]> {
-  const [gatheringSnapshot, listSnapshot, memberSnapshots] = await Promise.all([
+): Promise<RsvpTransition[]> {
+  const [gatheringSnapshot, listSnapshot] = await Promise.all([
     firestore.doc(`gatherings/${gatheringId}`).get(),
     firestore.doc(`attendeeLists/${gatheringId}`).get(),
-    readReplyingMembers(events),
   ]);
   const gathering = parseSnapshot(gatheringSchema, gatheringSnapshot);
   const now = Date.now();
-  const results: RsvpResult[] = [];
+  const transitions: RsvpTransition[] = [];
   const rsvpUpdates: RsvpUpdate[] = [];
   let {attendees} = attendeeListSchema.parse(listSnapshot.data() ?? {});
 
   for (const event of events) {
-    const membershipError =
-      isReplyEvent(event) &&
-      findMembershipError(
-        memberSnapshots.find(({id}) => id === event.memberId),
-      );
-    const result: RsvpResult = membershipError
-      ? {attendees, errorCode: membershipError}
-      : applyRsvpEvent(attendees, event, gathering, now);
-    rsvpUpdates.push(...buildRsvpUpdates(attendees, result.attendees));
+    const transition = applyRsvpEvent(attendees, event, gathering, now);
+    rsvpUpdates.push(...buildRsvpUpdates(attendees, transition.attendees));
     // A first reply of "not going" changes no attendee, but the RSVP must record it.
     if (
       event.type === 'leave' &&
-      !result.errorCode &&
+      !transition.errorCode &&
       !findAttendee(attendees, event.memberId)
     ) {
       rsvpUpdates.push(buildNotGoingUpdate(event.memberId));
     }
-    results.push(result);
-    attendees = result.attendees;
+    transitions.push(transition);
+    attendees = transition.attendees;
   }
 
   if (rsvpUpdates.length > 0) {
-    await writeAttendees(listSnapshot, memberSnapshots, attendees, rsvpUpdates);
+    await writeAttendees(listSnapshot, attendees, rsvpUpdates);
   }
-  return results;
+  return transitions;
 }

@@ -3,10 +3,13 @@ import {random} from 'es-toolkit/math';
 import {delay} from 'es-toolkit/promise';
 import {GrpcStatus} from 'firebase-admin/firestore';
 import * as z from 'zod';
-import type {RsvpEvent} from '../../../src/domain/gatherings/rsvpTransitions';
+import type {
+  RsvpEvent,
+  RsvpTransition,
+} from '../../../src/domain/gatherings/rsvpTransitions';
 import {AppError} from '../../../src/models/appError';
 import type {Attendee} from '../../../src/models/attendance';
-import {commitRsvpBatch, type RsvpResult} from './commitRsvpBatch';
+import {commitRsvpBatch} from './commitRsvpBatch';
 
 const MAX_EVENTS_PER_COMMIT = 100;
 const MAX_ATTEMPT_COUNT = 200;
@@ -16,14 +19,13 @@ const writeConflictSchema = z.object({
   code: z.literal([
     GrpcStatus.FAILED_PRECONDITION,
     GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.NOT_FOUND,
     GrpcStatus.ABORTED,
   ]),
 });
 
 interface QueuedRequest {
   event: RsvpEvent;
-  resolve: (result: RsvpResult) => void;
+  resolve: (transition: RsvpTransition) => void;
   reject: (error: unknown) => void;
 }
 
@@ -34,7 +36,7 @@ const queuesByGatheringId = new Map<string, QueuedRequest[]>();
 async function commitWithRetries(
   gatheringId: string,
   events: RsvpEvent[],
-): Promise<RsvpResult[]> {
+): Promise<RsvpTransition[]> {
   for (let attempt = 1; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     try {
       return await commitRsvpBatch(gatheringId, events);
@@ -61,8 +63,10 @@ async function drainQueue(
     ).flat();
     try {
       const events = requests.map(request => request.event);
-      const results = await commitWithRetries(gatheringId, events);
-      results.forEach((result, index) => requests[index]?.resolve(result));
+      const transitions = await commitWithRetries(gatheringId, events);
+      transitions.forEach((transition, index) =>
+        requests[index]?.resolve(transition),
+      );
     } catch (error) {
       requests.forEach(request => request.reject(error));
     }
@@ -74,7 +78,7 @@ async function drainQueue(
 export function commitRsvpEvent(
   gatheringId: string,
   event: RsvpEvent,
-): Promise<RsvpResult> {
+): Promise<RsvpTransition> {
   return new Promise((resolve, reject) => {
     const request = {event, resolve, reject};
     const activeQueue = queuesByGatheringId.get(gatheringId);
@@ -86,7 +90,7 @@ export function commitRsvpEvent(
   });
 }
 
-/** Like commitRsvpEvent, but throws the result's `errorCode` as an AppError. */
+/** Like commitRsvpEvent, but throws the transition's `errorCode` as an AppError. */
 export async function commitRsvpEventOrThrow(
   gatheringId: string,
   event: RsvpEvent,

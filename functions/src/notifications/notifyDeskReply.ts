@@ -1,7 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {deskThreadSchema} from '../../../src/models/deskThread';
-import {parseSnapshot} from './parseSnapshot';
+import {parseSnapshot} from '../parseSnapshot';
 import {notifyMember} from './writeNotifications';
 
 const REPLY_NOTIFICATION_TTL_MS = 14 * millisecondsInDay;

@@ -4,7 +4,7 @@ import {classifyGatheringChange} from '../../../src/domain/notifications/gatheri
 import {gatheringSchema} from '../../../src/models/gathering';
 import {gatheringEventTypeSchema} from '../../../src/models/notification';
 import {firestore} from '../adminApp';
-import {parseSnapshot} from './parseSnapshot';
+import {parseSnapshot} from '../parseSnapshot';
 import {notifyAllMembers} from './writeNotifications';
 
 // Staff save one field at a time, so the version before an edit is often invalid: a later

@@ -6,7 +6,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {letterSchema} from '../../../src/models/letter';
 import {firestore} from '../adminApp';
 import {isIssuedToday} from './issueDates';
-import {parseSnapshot} from './parseSnapshot';
+import {parseSnapshot} from '../parseSnapshot';
 import {notifyAllMembers} from './writeNotifications';
 
 const LETTER_NOTIFICATION_TTL_MS = millisecondsInWeek;

@@ -2,7 +2,7 @@ import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {gatheringSchema} from '../../../src/models/gathering';
 import {rsvpSchema} from '../../../src/models/rsvp';
 import {firestore} from '../adminApp';
-import {parseSnapshot} from './parseSnapshot';
+import {parseSnapshot} from '../parseSnapshot';
 import {notifyMember} from './writeNotifications';
 
 // The other fields of the gathering may be invalid during an edit, and the offer still stands.

@@ -8,19 +8,21 @@ import {
 } from './schedule';
 import {allocateSeats, appendAttendee} from './seatAllocation';
 
-/** An event that a member sends for themselves. */
-interface ReplyEvent {
-  type: 'join' | 'leave' | 'acceptOffer';
+interface MemberEvent {
+  /**
+   * `join` and `leave` are the member's replies. `remove` is a removal by staff or a
+   * suspension, and keeps past attendance. `erase` is an account deletion, and does not.
+   */
+  type:
+    | 'join'
+    | 'leave'
+    | 'acceptOffer'
+    | 'checkIn'
+    | 'undoCheckIn'
+    | 'remove'
+    | 'erase';
   memberId: string;
 }
-
-interface ClubEvent {
-  /** `remove` (by staff, or a suspension) keeps past attendance. `erase` (an account deletion) does not. */
-  type: 'checkIn' | 'undoCheckIn' | 'remove' | 'erase';
-  memberId: string;
-}
-
-type MemberEvent = ReplyEvent | ClubEvent;
 
 /** `reallocate` follows an edit of the gathering or the passing of an offer's deadline. */
 export type RsvpEvent = MemberEvent | {type: 'reallocate'};
@@ -33,14 +35,10 @@ export type RsvpErrorCode =
   | 'alreadyCheckedIn'
   | 'notGoing';
 
-interface RsvpTransition {
+export interface RsvpTransition {
   /** Can differ from the input even with an `errorCode`, because offers expire first. */
   attendees: Attendee[];
   errorCode: RsvpErrorCode | null;
-}
-
-export function isReplyEvent(event: RsvpEvent): event is ReplyEvent {
-  return ['join', 'leave', 'acceptOffer'].includes(event.type);
 }
 
 function findScheduleError(
