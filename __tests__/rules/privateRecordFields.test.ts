@@ -1,5 +1,6 @@
 import {assertFails, assertSucceeds} from '@firebase/rules-unit-testing';
-import {setDoc} from 'firebase/firestore';
+import {serverTimestamp, setDoc} from 'firebase/firestore';
+import formatVersion1 from '../../dev/testing/formatVersion1/server.json';
 import {parseRecordVersion} from '../../src/models/privateRecord';
 import {buildRecordDocument, setupRulesContext} from './rulesContext';
 
@@ -113,6 +114,20 @@ describe('the rules and the schemas', () => {
       ).toThrow(field);
       await assertFails(
         setDoc(getReference('owner', path), {...fields, [field]: value}),
+      );
+    },
+  );
+});
+
+describe('an upload in format version 1', () => {
+  it.each(Object.entries(formatVersion1.privateRecords))(
+    'is allowed for %s',
+    async (path, fields) => {
+      await assertSucceeds(
+        setDoc(getReference('owner', path), {
+          ...fields,
+          syncedAt: serverTimestamp(),
+        }),
       );
     },
   );

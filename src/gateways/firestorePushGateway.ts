@@ -1,4 +1,3 @@
-import {Mutex} from 'es-toolkit/promise';
 import {timestampSchema} from '../models/fields';
 import type {FirebaseClient} from '../services/firebaseClient';
 import {updateMemberPreferences} from '../services/memberService';
@@ -9,6 +8,7 @@ import {
   watchNewestMessage,
   type MessageCursor,
 } from '../services/notifications/pushMessageService';
+import {createSerialQueue} from '../services/serialQueue';
 import type {PushGateway, PushListener, PushRecipient} from './PushGateway';
 
 // Sign-out removes the cursor, so its presence means that the installation is registered.
@@ -18,14 +18,9 @@ const CURSOR_KEY = 'cursor/notifications';
 export function createFirestorePushGateway({
   firestore,
 }: FirebaseClient): PushGateway {
-  const mutex = new Mutex();
+  // A live update and a background fetch can overlap, and must not read the same cursor.
+  const runExclusively = createSerialQueue();
   let listener: PushListener | undefined;
-
-  /** A live update and a background fetch can overlap, and must not read the same cursor. */
-  async function runExclusively<T>(task: () => Promise<T>): Promise<T> {
-    await mutex.acquire();
-    return task().finally(() => mutex.release());
-  }
 
   async function ensureRegistered({
     memberId,
