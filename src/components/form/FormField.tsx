@@ -6,6 +6,7 @@ import {
   type Ref,
 } from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/app/useAnnouncement';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {ScrollToFieldContext} from './FormScreen';
@@ -32,6 +33,7 @@ export function FormField({
 }: FormFieldProps): ReactNode {
   const viewRef = useRef<View>(null);
   const scrollToField = useContext(ScrollToFieldContext);
+  useAnnouncement(error);
 
   useImperativeHandle(focusRef, () => ({
     focus: () => {
@@ -53,11 +55,7 @@ export function FormField({
       ) : null}
       {children}
       {error ? (
-        <View
-          accessible
-          role="alert"
-          aria-live="polite"
-          className="flex-row items-center gap-1.5">
+        <View accessible role="alert" className="flex-row items-center gap-1.5">
           <Icon name="warning" size={16} isFilled />
           <AppText variant="label" className="flex-1">
             {error}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/app/useAnnouncement';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import type {IconName} from '../icons';
@@ -17,13 +18,10 @@ export function Notice({
   icon = 'warning',
   children,
 }: NoticeProps): ReactNode {
+  useAnnouncement(message);
   return (
     <View className="gap-3 rounded-field bg-surface-muted px-4 py-3">
-      <View
-        accessible
-        role="alert"
-        aria-live="polite"
-        className="flex-row items-center gap-3">
+      <View accessible role="alert" className="flex-row items-center gap-3">
         <Icon name={icon} size={20} isFilled />
         <AppText variant="label" className="flex-1">
           {message}

@@ -97,7 +97,10 @@ function RegisterList({loadState}: {loadState: LoadState}): ReactNode {
               onChange={setFilters}
             />
             <View className="flex-row flex-wrap items-center gap-x-4">
-              <AppText variant="overline" aria-live="polite" className="grow">
+              <AppText
+                variant="overline"
+                accessibilityLiveRegion="polite"
+                className="grow">
                 {t('resultCount', {count: matches.length})}
               </AppText>
               {hasSelectedFilters(filters) && (

@@ -1,9 +1,10 @@
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import type {IconName} from '../../../components/icons';
+import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 import {useGatherings} from '../../../hooks/gatherings/useGatherings';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 import type {CheckInResult} from '../../../models/callables/checkIn';
@@ -24,11 +25,7 @@ export function ScanMessage({
   subtitle,
   caption,
 }: ScanMessageProps): ReactNode {
-  const announcement = joinDetails(overline, title, subtitle, caption);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(joinDetails(overline, title, subtitle, caption));
 
   return (
     <View accessible className="items-center gap-1">

@@ -68,7 +68,7 @@ export function LoungeSheet({
         <AppText
           variant="overline"
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           className="flex-1">
           {hasSelection
             ? t('selectedCount', {count: selectedLounges.length})

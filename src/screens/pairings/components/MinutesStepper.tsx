@@ -27,7 +27,7 @@ export function MinutesStepper({
       />
       <AppText
         variant="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         className="flex-1 text-center">
         {t('minutes', {minutes})}
       </AppText>
