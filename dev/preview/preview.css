@@ -66,3 +66,8 @@ textarea:focus {
 ::selection {
   background: rgb(140 140 140 / 40%);
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -96,9 +96,10 @@ function DayCell({date}: {date?: DateData}): ReactNode {
   }
   const description = markedDates.get(date.dateString);
   const isMarked = description !== undefined;
+  // Yoga applies the aspect ratio before the maximum width, so the height needs its own maximum.
   const cell = (
     <View
-      className={`aspect-square w-full max-w-touch rounded-full border p-0.5 ${date.dateString === today ? 'border-primary' : 'border-transparent'}`}>
+      className={`aspect-square max-h-touch w-full max-w-touch rounded-full border p-0.5 ${date.dateString === today ? 'border-primary' : 'border-transparent'}`}>
       <View
         className={`flex-1 items-center justify-center rounded-full ${isMarked ? 'bg-primary' : 'bg-transparent'}`}>
         <AppText

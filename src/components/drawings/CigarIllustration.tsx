@@ -59,11 +59,12 @@ export function CigarIllustration({
     .map(x => `M${x} 0q4 ${diameter * 0.6} 12 ${diameter}`)
     .join('');
 
+  // On a phone, Svg truncates a fractional height, which would also shorten the cigar.
   return (
     <View aria-hidden>
       <Svg
-        width={width}
-        height={(width * diameter) / lengthMm}
+        width={Math.round(width)}
+        height={Math.ceil((width * diameter) / lengthMm)}
         viewBox={`0 0 ${lengthMm} ${diameter}`}>
         <Defs>
           <ClipPath id={clipId}>

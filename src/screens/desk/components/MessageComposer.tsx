@@ -70,7 +70,6 @@ export function MessageComposer({
             placeholder={t('thread.reply')}
             value={draft}
             onChangeText={setDraft}
-            numberOfLines={draft === '' ? 1 : undefined}
             className="max-h-32 px-0 py-2"
           />
         </View>

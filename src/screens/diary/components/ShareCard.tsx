@@ -41,7 +41,6 @@ function CardText({
     <AppText
       variant={variant}
       allowFontScaling={false}
-      adjustsFontSizeToFit
       numberOfLines={maxLineCount}
       className="self-stretch text-center"
       style={{
