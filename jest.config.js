@@ -22,7 +22,7 @@ const unitProject = {
   transform: {
     '^.+\\.(js|ts|tsx)$': '<rootDir>/dev/jest/lazyImportTransformer.js',
   },
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/dev/jest/cachedResolver.js',
   roots: [
     '<rootDir>/src',
     '<rootDir>/functions/src',
