@@ -1,4 +1,4 @@
-import {startOfSecond} from 'date-fns/startOfSecond';
+import {millisecondsInSecond} from 'date-fns/constants';
 import type {CalendarEvent} from '../../models/calendarEvent';
 import type {AgendaItem, Gathering} from '../../models/gathering';
 
@@ -9,6 +9,11 @@ export interface CalendarItem {
   event: CalendarEvent;
 }
 
+// date-fns' startOfSecond uses local time, so it shifts an instant in the hour that a clock change repeats.
+function dropMilliseconds(instant: number): number {
+  return instant - (instant % millisecondsInSecond);
+}
+
 /** Returns one item per agenda item, or one for `gathering` itself if it has no agenda. */
 export function buildCalendarItems(
   gathering: Gathering,
@@ -16,8 +21,8 @@ export function buildCalendarItems(
 ): CalendarItem[] {
   function buildItem(item: AgendaItem, eventTitle: string): CalendarItem {
     // Calendars drop milliseconds, and iOS refuses an event that ends before it starts.
-    const startsAt = startOfSecond(item.startsAt).getTime();
-    const endsAt = Math.max(startsAt, startOfSecond(item.endsAt).getTime());
+    const startsAt = dropMilliseconds(item.startsAt);
+    const endsAt = Math.max(startsAt, dropMilliseconds(item.endsAt));
     const location = gathering.venue;
     return {
       id: item.id,
