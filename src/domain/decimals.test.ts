@@ -22,6 +22,12 @@ describe('parseDecimal', () => {
     ['412,50 €', 412.5],
     ['18,5 °C', 18.5],
     ['65%', 65],
+    ['CHF 412.–', 412],
+    ['1.250,- €', 1250],
+    ['US$412', 412],
+    ['18.5C', 18.5],
+    ['18,5ºC', 18.5],
+    ['65 RH', 65],
   ])('reads "%s" as %d', (text, expected) => {
     expect(parseDecimal(text)).toBe(expected);
   });

@@ -1,4 +1,11 @@
-const UNIT_SYMBOLS = /^[£$€]|([£$€]|°\s*C?|%\s*(RH)?)$/gi;
+const CURRENCY = '(US|HK)?[$]|[£€¥]|CHF|EUR|GBP|USD';
+const READING_UNIT = '[°º]? ?C|[°º℃]|%? ?RH|%';
+const UNIT_SYMBOLS = new RegExp(
+  `^(${CURRENCY})|(${CURRENCY}|${READING_UNIT})$`,
+  'gi',
+);
+// As in the Swiss and German prices `412.–` and `412,-`.
+const DASH_FOR_DECIMALS = /([.,])[-–]$/;
 const MINUS_SIGN = /^[-−]/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Group 1 is the grouping separator. The decimal separator must differ from it.
@@ -7,7 +14,11 @@ const GROUPED_NUMBER =
 const UNGROUPED_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 
 function splitSign(text: string): {sign: number; digits: string} {
-  const signedDigits = text.trim().replace(UNIT_SYMBOLS, '').trim();
+  const signedDigits = text
+    .trim()
+    .replace(UNIT_SYMBOLS, '')
+    .trim()
+    .replace(DASH_FOR_DECIMALS, (_match, separator) => `${separator}0`);
   return {
     sign: MINUS_SIGN.test(signedDigits) ? -1 : 1,
     digits: signedDigits.replace(MINUS_SIGN, ''),

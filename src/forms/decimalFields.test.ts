@@ -17,6 +17,7 @@ describe('createRequiredDecimalField', () => {
     [' ', 'Enter a number.'],
     ['18,5,1', 'Use digits with one decimal comma or point, such as 18.5.'],
     ['1,250', '1,250 can be read two ways. Write 1250 or 1.25.'],
+    ['18.125', '18.125 can be read two ways. Write 18125 or 18.1250.'],
     ['40,1', 'Enter a number from 0 to 40.'],
     ['-0,1', 'Enter a number from 0 to 40.'],
   ])('refuses "%s" with "%s"', (text, message) => {

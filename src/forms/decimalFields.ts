@@ -1,7 +1,11 @@
 import {t} from 'i18next';
 import * as z from 'zod';
 import type {NumberRange} from '../constants/limits';
-import {isAmbiguousDecimal, parseDecimal} from '../domain/decimals';
+import {
+  formatDecimalInput,
+  isAmbiguousDecimal,
+  parseDecimal,
+} from '../domain/decimals';
 
 function describeParseFailure(text: string): string {
   if (text === '') {
@@ -14,7 +18,7 @@ function describeParseFailure(text: string): string {
   return t('validation.decimalAmbiguous', {
     text,
     groupedValue,
-    decimalValue: (groupedValue / 1000).toFixed(2),
+    decimalValue: formatDecimalInput(groupedValue / 1000),
   });
 }
 
