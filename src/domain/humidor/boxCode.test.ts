@@ -15,6 +15,7 @@ describe('decodeBoxCode', () => {
     ['EAOO', null, 8, 1999],
     ['LOME ENE 00', 'El Laguito', 1, 2000],
     ['OSU SET 02', 'Partagás', 9, 2002],
+    ['PEL AG0 01', 'Romeo y Julieta', 8, 2001],
     ['TOR DIC 19', null, 12, 2019],
     ['ENE 27', null, 1, 2027],
   ])('decodes %s', (code, factory, month, year) => {
@@ -29,6 +30,12 @@ describe('decodeBoxCode', () => {
     'TOR DIC19',
     'Tor Dic. 2019',
     'T O R DIC ’19',
+    'TOR: DIC ‘19',
+    'TOR Dec 19',
+    'TOR diciembre 2019',
+    'December 2019',
+    'DIC 19 TOR',
+    'Dec 2019 (TOR)',
   ])('accepts the spelling "%s"', code => {
     expect(decodeBoxCode(code, TODAY)).toMatchObject({month: 12, year: 2019});
   });
@@ -59,6 +66,7 @@ describe('decodeBoxCode', () => {
     ['next month', 'TOR FEB 27'],
     ['an unknown month', 'TOR XYZ 19'],
     ['an incomplete code', 'TOR DIC 1'],
+    ['a month without a year', 'ESL DIC'],
     ['a factory of five letters', 'TORRE DIC 19'],
     ['a numeric factory', '123 DIC 19'],
     ['empty text', ''],

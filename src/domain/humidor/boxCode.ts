@@ -17,14 +17,21 @@ interface CodeSplit {
   dateCode: string;
 }
 
-const SEPARATORS = /[\s.,/_'’·\u2010-\u2015-]+/;
+const SEPARATORS = /[\s.,:;/_()'‘’"“”·\u2010-\u2015-]+/;
+const DATE_THEN_FACTORY = /^(.*\d\d) ([A-Z]{2,4})$/;
 // In order of preference. A length of 0 reads the code as a date alone.
 const FACTORY_CODE_LENGTHS = [0, 3, 2, 4];
 const FACTORY_CODE_MAX_LENGTH = 4;
 
+/** Returns the words of `code` in capitals. Factory letters typed after the year come first. */
+function listTokens(code: string): string[] {
+  const words = code.toUpperCase().split(SEPARATORS).filter(Boolean).join(' ');
+  return words.replace(DATE_THEN_FACTORY, '$2 $1').split(' ');
+}
+
 /** Returns the ways to divide `code` into factory and date, most likely first. */
 function listSplits(code: string): CodeSplit[] {
-  const tokens = code.toUpperCase().split(SEPARATORS).filter(Boolean);
+  const tokens = listTokens(code);
   const characters = tokens.join('');
   const splits = FACTORY_CODE_LENGTHS.map(length => ({
     factoryCode: characters.slice(0, length),

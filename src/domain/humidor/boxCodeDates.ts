@@ -10,9 +10,21 @@ const CODIGUNETA_DIGITS = 'UNETAGIDOC';
 
 const LATE_1999_FIRST_MONTH = 5;
 const LATE_1999_CODES = 'EPOO ESOO EUOO EAOO EOOO LEOO LLOO LROO'.split(' ');
-const SPANISH_MONTHS = 'ENE FEB MAR ABR MAY JUN JUL AGO SEP OCT NOV DIC'.split(
-  ' ',
-);
+// A stamp has the first three letters in Spanish. Invoices and auction lists often translate them.
+const MONTH_NAMES = [
+  ['ENERO', 'JANUARY'],
+  ['FEBRERO', 'FEBRUARY'],
+  ['MARZO', 'MARCH'],
+  ['ABRIL', 'APRIL'],
+  ['MAYO', 'MAY'],
+  ['JUNIO', 'JUNE'],
+  ['JULIO', 'JULY'],
+  ['AGOSTO', 'AUGUST'],
+  ['SEPTIEMBRE', 'SETIEMBRE', 'SEPTEMBER'],
+  ['OCTUBRE', 'OCTOBER'],
+  ['NOVIEMBRE', 'NOVEMBER'],
+  ['DICIEMBRE', 'DECEMBER'],
+];
 
 function replaceZeros(dateCode: string): string {
   return dateCode.replace(/0/g, 'O');
@@ -44,16 +56,17 @@ function decodeLate1999Date(dateCode: string): BoxingDate | null {
   return index < 0 ? null : {month: LATE_1999_FIRST_MONTH + index, year: 1999};
 }
 
-/** From 2000: a Spanish month and a year of two or four digits. */
+/** From 2000: at least three letters of a month, and a year of two or four digits. */
 function decodePlainDate(dateCode: string): BoxingDate | null {
-  if (!/^[A-Z]{3}(20)?\d\d$/.test(dateCode)) {
+  const [, monthCode, yearDigits] =
+    /^([A-Z0]{3,}?)(?:20)?(\d\d)$/.exec(dateCode) ?? [];
+  if (!monthCode) {
     return null;
   }
-  const monthCode = dateCode.slice(0, 3).replace('SET', 'SEP');
-  return {
-    month: SPANISH_MONTHS.indexOf(monthCode) + 1,
-    year: 2000 + Number(dateCode.slice(-2)),
-  };
+  const monthIndex = MONTH_NAMES.findIndex(names =>
+    names.some(name => name.startsWith(replaceZeros(monthCode))),
+  );
+  return {month: monthIndex + 1, year: 2000 + Number(yearDigits)};
 }
 
 /** `dateCode` is the date part of a box code, in capitals and without separators. */

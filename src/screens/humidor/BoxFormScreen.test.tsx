@@ -31,12 +31,12 @@ describe('BoxFormScreen', () => {
     expect(screen.getByText('H. Upmann factory · June 1994')).toBeOnTheScreen();
   });
 
-  it('shows no failure for an incomplete code', async () => {
+  it('shows neither a date nor a failure while the factory is being typed', async () => {
     const {user} = await renderScreen('BoxForm');
 
-    await user.type(screen.getByLabelText('Box code'), 'JM', {skipBlur: true});
+    await user.type(screen.getByLabelText('Box code'), 'ESL', {skipBlur: true});
 
-    expect(screen.queryByText('Could not decode')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/April 1995|Could not decode/)).toBeNull();
   });
 
   it('saves an unknown code as typed', async () => {

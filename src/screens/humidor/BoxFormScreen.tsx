@@ -26,6 +26,7 @@ export function BoxFormScreen({route}: ScreenProps<'BoxForm'>): ReactNode {
   const today = useToday();
   // One id per form, so that a repeated save cannot create a second box.
   const [boxId] = useState(() => route.params?.boxId ?? generateId());
+  const isNewBox = route.params?.boxId === undefined;
   const editedBox = useRecord('boxes', route.params?.boxId);
   const registerCigar = useRegisterCigar(route.params?.registerCigarId);
   const form = useForm({
@@ -44,7 +45,7 @@ export function BoxFormScreen({route}: ScreenProps<'BoxForm'>): ReactNode {
 
   return (
     <FormScreen
-      title={t(editedBox ? 'editBox' : 'addBox')}
+      title={t(isNewBox ? 'addBox' : 'editBox')}
       footer={
         <Button
           label={t('common:actions.save')}
@@ -53,7 +54,7 @@ export function BoxFormScreen({route}: ScreenProps<'BoxForm'>): ReactNode {
         />
       }>
       <FormProvider {...form}>
-        <BoxFields isNewBox={!editedBox} />
+        <BoxFields isNewBox={isNewBox} />
       </FormProvider>
     </FormScreen>
   );

@@ -12,6 +12,9 @@ import {formatDate, joinDetails} from '../../../i18n/formatting';
 import type {BoxFormInput} from '../boxForm';
 import {describeMissingFactory} from '../humidorText';
 
+// A modern factory code has three letters, and some (ESL, ASU) are also dates of 1985–98.
+const FACTORY_CODE_LENGTH = 3;
+
 interface DecodeResultProps {
   icon: IconName;
   title: string;
@@ -35,7 +38,10 @@ export function BoxCodeField(): ReactNode {
   const {control} = useFormContext<BoxFormInput>();
   const boxCode = useWatch({control, name: 'boxCode'});
   const [isFocused, setIsFocused] = useState(false);
-  const parsedCode = parseBoxCode(boxCode, useToday());
+  const today = useToday();
+  const isTypingFactory =
+    isFocused && boxCode.trim().length <= FACTORY_CODE_LENGTH;
+  const parsedCode = isTypingFactory ? null : parseBoxCode(boxCode, today);
   // While the field has focus, the code may be incomplete.
   const isFailureShown = !parsedCode && !isFocused && boxCode.trim() !== '';
 
