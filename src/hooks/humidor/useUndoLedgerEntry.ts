@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {calculateBalance} from '../../domain/humidor/ledger';
 import type {LedgerEntry} from '../../models/ledgerEntry';
-import {undoLedgerEntry} from '../../services/ledgerService';
+import {listBoxEntries, undoLedgerEntry} from '../../services/ledgerService';
 import {showToast} from '../app/toasts';
 import {useAction, type Action} from '../app/useAction';
 import {useChoice} from '../app/useConfirmation';
@@ -16,7 +17,12 @@ export function useUndoLedgerEntry(): Action<
   const {records} = useMemberSession();
   const requestChoice = useChoice();
 
-  return useAction(async ({id, direction, count, tastingId}, title) => {
+  return useAction(async ({id, boxId, direction, count, tastingId}, title) => {
+    const stock = Math.max(calculateBalance(listBoxEntries(records, boxId)), 0);
+    if (direction === 'in' && count > stock) {
+      showToast(t('undoRefused', {stock}), 'error');
+      return;
+    }
     const tasting = tastingId && records.getRecord('tastings', tastingId);
     const choice = await requestChoice({
       title: t('undoTitle'),

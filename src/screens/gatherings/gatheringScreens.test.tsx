@@ -69,6 +69,22 @@ describe('GatheringDetailScreen', () => {
     expect(await screen.findByText('23 of 24 seats left')).toBeOnTheScreen();
   });
 
+  it('asks the server for a gathering that the loaded list lacks', async () => {
+    const options = buildOptions();
+    const {backend} = await renderScreen('GatheringDetail', options);
+    const serverGatherings = [];
+
+    await act(async () => {
+      backend.setDocuments('gatherings', serverGatherings);
+      serverGatherings.push({
+        ...options.documents.gatherings[0],
+        venue: 'The Cellar',
+      });
+    });
+
+    expect(await screen.findByText('The Cellar')).toBeOnTheScreen();
+  });
+
   it('replaces the reply control of a cancelled gathering with a banner', async () => {
     await renderScreen(
       'GatheringDetail',

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CardSegment} from '../../components/CardSegment';
+import {EventCalendar} from '../../components/EventCalendar';
 import {IconButton} from '../../components/IconButton';
 import {ListContent} from '../../components/layout/ListContent';
 import {StackScreen} from '../../components/layout/StackScreen';
@@ -17,10 +18,9 @@ import {
 import {useToday} from '../../hooks/app/useClock';
 import {useAgeingSchedule} from '../../hooks/humidor/useAgeingSchedule';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
-import {formatDate} from '../../i18n/formatting';
+import {formatDate, joinDetails} from '../../i18n/formatting';
 import {AgeingBoxRow} from './components/AgeingBoxRow';
 import {NoBoxesState} from './components/NoBoxesState';
-import {ReadyDateCalendar} from './components/ReadyDateCalendar';
 
 export function AgeingCalendarScreen(): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'ageing'});
@@ -67,7 +67,7 @@ export function AgeingCalendarScreen(): ReactNode {
           <Button
             variant="outlined"
             label={t('nextReadyDate', {
-              date: formatDate(nextBox.readyOn, 'dayMonthYear'),
+              month: formatDate(nextBox.readyOn, 'monthYear'),
             })}
             onPress={() => setMonth(nextBox.readyOn)}
           />
@@ -81,11 +81,16 @@ export function AgeingCalendarScreen(): ReactNode {
         header={
           <>
             {isOffline && <OfflineBanner content="records" />}
-            <ReadyDateCalendar
+            <EventCalendar
               month={month}
-              monthBoxes={monthBoxes}
+              events={monthBoxes.map(box => ({
+                id: box.id,
+                date: box.readyOn,
+                title: box.cigarName,
+                description: joinDetails(box.boxCode, box.location),
+              }))}
               onMonthChange={setMonth}
-              onBoxSelect={openBox}
+              onEventSelect={openBox}
             />
             {monthBoxes.length > 0 && (
               <SectionHeading

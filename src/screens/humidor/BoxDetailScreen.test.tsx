@@ -52,6 +52,20 @@ describe('BoxDetailScreen', () => {
     expect(await screen.findByLabelText('10 of 10 left')).toBeOnTheScreen();
   });
 
+  it('explains why an addition above the stock cannot be undone', async () => {
+    const {user} = await renderBox([{count: 3}]);
+
+    await pressButtons(user, /Box added/);
+
+    expect(await screen.findByText(/^Only 7 left, so/)).toBeOnTheScreen();
+  });
+
+  it('disables Add while the balance is negative', async () => {
+    await renderBox([{count: 10}, {count: 1}]);
+
+    expect(screen.getByLabelText('Add')).toBeDisabled();
+  });
+
   it('corrects a negative balance through a recount', async () => {
     const {user, session} = await renderBox([{count: 10}, {count: 1}]);
 

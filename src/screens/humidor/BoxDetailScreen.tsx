@@ -48,7 +48,7 @@ export function BoxDetailScreen({
     const isClosing = deleteAction.isRunning || !isFocused;
     return isClosing ? null : <MissingBoxScreen />;
   }
-  const {box, stock} = item;
+  const {box, stock, isRecountNeeded} = item;
   return (
     <StackScreen
       action={<BoxMenu boxId={boxId} onDelete={() => deleteAction.run(box)} />}
@@ -57,6 +57,8 @@ export function BoxDetailScreen({
           <Button
             variant="outlined"
             label={t('stockForm.add.title')}
+            // A negative balance would absorb part of the addition.
+            isDisabled={isRecountNeeded}
             onPress={() => openStockForm('add')}
           />
           <Button

@@ -89,7 +89,7 @@ export function StockFormScreen({route}: ScreenProps<'StockForm'>): ReactNode {
         control={form.control}
         name="note"
         label={t('stockForm.note')}
-        placeholder={t('form.optional')}
+        placeholder={t('stockForm.notePlaceholder')}
         enterKeyHint="done"
       />
     </FormScreen>

@@ -9,7 +9,7 @@ describe('AgeingCalendarScreen', () => {
         ...cigarNames.map(cigarName => ({cigarName, readyOn: '2099-05-04'})),
       ),
     });
-    await user.press(screen.getByRole('button', {name: /^Jump ahead/}));
+    await user.press(screen.getByRole('button', {name: 'Next: May 2099'}));
     return user;
   }
 
@@ -26,7 +26,7 @@ describe('AgeingCalendarScreen', () => {
 
     await user.press(screen.getByRole('button', {name: /^4 May 2099/}));
 
-    expect(screen.getAllByRole('radio', {name: /Siglo/})).toHaveLength(2);
+    expect(screen.getAllByRole('button', {name: /^Siglo/})).toHaveLength(2);
   });
 });
 

@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Collapsible from 'react-native-collapsible';
@@ -39,6 +39,42 @@ function AgendaRow({
   );
 }
 
+function Agenda({gathering}: {gathering: Gathering}): ReactNode {
+  const {t} = useTranslation('gatherings');
+  const isMotionReduced = useReducedMotion();
+  const [isExpanded, setIsExpanded] = useState(true);
+  const [hasToggled, setHasToggled] = useState(false);
+
+  function toggleAgenda(): void {
+    setIsExpanded(!isExpanded);
+    setHasToggled(true);
+  }
+
+  const rows = gathering.agenda.map(item => (
+    <AgendaRow key={item.id} item={item} isDateShown={isMultiDay(gathering)} />
+  ));
+
+  return (
+    <View className="-my-3">
+      <DisclosureHeading
+        title={t('detail.agenda')}
+        isExpanded={isExpanded}
+        onToggle={toggleAgenda}
+      />
+      {/* Collapsible keeps a height of 0 if it mounts expanded. */}
+      {hasToggled ? (
+        <Collapsible
+          collapsed={!isExpanded}
+          duration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}>
+          <View aria-hidden={!isExpanded}>{rows}</View>
+        </Collapsible>
+      ) : (
+        rows
+      )}
+    </View>
+  );
+}
+
 interface AgendaCardProps {
   gathering: Gathering;
   canAddToCalendar: boolean;
@@ -49,14 +85,7 @@ export function AgendaCard({
   canAddToCalendar,
 }: AgendaCardProps): ReactNode {
   const {t} = useTranslation('gatherings');
-  const [isExpanded, setIsExpanded] = useState(false);
-  const hasAgenda = gathering.agenda.length > 0;
-  const isMotionReduced = useReducedMotion();
   const calendarAction = useAddToCalendar(gathering);
-
-  // Collapsible keeps a height of 0 if it mounts expanded.
-  useEffect(() => setIsExpanded(hasAgenda), [hasAgenda]);
-
   const calendarButton = canAddToCalendar && (
     <Button
       isCompact
@@ -68,31 +97,12 @@ export function AgendaCard({
     />
   );
 
-  if (!hasAgenda) {
+  if (gathering.agenda.length === 0) {
     return calendarButton;
   }
   return (
     <Card className="gap-3">
-      <View className="-my-3">
-        <DisclosureHeading
-          title={t('detail.agenda')}
-          isExpanded={isExpanded}
-          onToggle={() => setIsExpanded(!isExpanded)}
-        />
-        <Collapsible
-          collapsed={!isExpanded}
-          duration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}>
-          <View aria-hidden={!isExpanded}>
-            {gathering.agenda.map(item => (
-              <AgendaRow
-                key={item.id}
-                item={item}
-                isDateShown={isMultiDay(gathering)}
-              />
-            ))}
-          </View>
-        </Collapsible>
-      </View>
+      <Agenda gathering={gathering} />
       {calendarButton}
     </Card>
   );

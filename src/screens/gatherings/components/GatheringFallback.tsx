@@ -18,11 +18,9 @@ export function GatheringFallback({
 }: GatheringFallbackProps): ReactNode {
   const {t} = useTranslation('gatherings');
   const openTab = useOpenTab();
-  // Offline, the gathering may be newer than the cache.
-  const isUnverified = loadState.status === 'ready' && loadState.isOffline;
   return (
     <ContentFallback
-      state={isUnverified ? {...loadState, status: 'offline'} : loadState}
+      state={loadState}
       subject={t('subject')}
       skeletonHeights={skeletonHeights}>
       <EmptyState

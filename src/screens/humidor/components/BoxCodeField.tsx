@@ -23,7 +23,10 @@ interface DecodeResultProps {
 
 function DecodeResult({icon, title, detail}: DecodeResultProps): ReactNode {
   return (
-    <View accessible aria-live="polite" className="flex-row gap-1.5">
+    <View
+      accessible
+      aria-live="polite"
+      className="flex-row items-center gap-1.5">
       <Icon name={icon} size={17} isFilled />
       <View className="flex-1">
         <AppText variant="label">{title}</AppText>

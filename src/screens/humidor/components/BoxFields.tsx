@@ -77,7 +77,7 @@ export function BoxFields({isNewBox}: {isNewBox: boolean}): ReactNode {
           control={control}
           name="price"
           label={t('price')}
-          placeholder={t('optional')}
+          placeholder={t('pricePlaceholder')}
           inputMode="decimal"
         />
       </FieldRow>

@@ -35,15 +35,14 @@ export function BoxListRow({row, today}: BoxListRowProps): ReactNode {
         onPress={() => navigation.navigate('BoxDetail', {boxId: box.id})}
         className="gap-2 py-3 active:opacity-60">
         <View>
-          <View className="flex-row items-start gap-3">
-            <AppText variant="heading" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap items-start gap-x-3">
+            <AppText
+              variant="heading"
+              numberOfLines={2}
+              className="min-w-[52%] flex-1">
               {isFinished ? box.cigarName : getShortCigarName(box)}
             </AppText>
-            {!isFinished && (
-              <View className="max-w-[50%]">
-                <BoxStatusBadge item={row.item} today={today} />
-              </View>
-            )}
+            {!isFinished && <BoxStatusBadge item={row.item} today={today} />}
           </View>
           <AppText variant="caption" numberOfLines={2}>
             {joinDetails(dateText, box.location)}

@@ -23,7 +23,11 @@ export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
   return (
     <>
       <View>
-        {overline ? <AppText variant="overline">{overline}</AppText> : null}
+        {overline ? (
+          <AppText variant="overline" numberOfLines={3} className="mb-0.5">
+            {overline}
+          </AppText>
+        ) : null}
         <AppText
           variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
           role="heading">
