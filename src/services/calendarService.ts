@@ -1,4 +1,3 @@
-import {Mutex} from 'es-toolkit/promise';
 import {
   decodeEventId,
   encodeEventId,
@@ -11,6 +10,7 @@ import type {CalendarEvent, SavedCalendarEvent} from '../models/calendarEvent';
 import {calendarEventIdsSchema, type CalendarEventIds} from '../models/rsvp';
 import {logWarning} from './logger';
 import type {MemberClient} from './memberClient';
+import {createSerialQueue} from './serialQueue';
 import type {StorageKey} from './storage/MemberStorage';
 
 type SaveOutcome = 'added' | 'updated' | 'existing';
@@ -23,7 +23,7 @@ export interface CalendarSaveResult {
 }
 
 // Two overlapping saves would both find an event missing and both create it.
-const saveMutex = new Mutex();
+const enqueueSave = createSerialQueue();
 
 async function selectWritableCalendarId(
   calendar: CalendarGateway,
@@ -81,9 +81,10 @@ async function saveEvent(
 async function saveItems(
   {storage, installationId}: CalendarClient,
   calendar: CalendarGateway,
-  storageKey: StorageKey,
+  gatheringId: string,
   items: CalendarItem[],
 ): Promise<CalendarSaveResult> {
+  const storageKey: StorageKey = `setting/calendarEventIds/${gatheringId}`;
   const calendarId = await selectWritableCalendarId(calendar);
   const eventIds =
     (await storage.readValue(storageKey, calendarEventIdsSchema)) ?? {};
@@ -109,17 +110,11 @@ async function saveItems(
 }
 
 /** Adds or updates each of a gathering's `items` once. A failed item does not stop the others. */
-export async function saveCalendarItems(
+export function saveCalendarItems(
   client: CalendarClient,
   calendar: CalendarGateway,
   gatheringId: string,
   items: CalendarItem[],
 ): Promise<CalendarSaveResult> {
-  const storageKey: StorageKey = `setting/calendarEventIds/${gatheringId}`;
-  await saveMutex.acquire();
-  try {
-    return await saveItems(client, calendar, storageKey, items);
-  } finally {
-    saveMutex.release();
-  }
+  return enqueueSave(() => saveItems(client, calendar, gatheringId, items));
 }

@@ -1,5 +1,5 @@
 import {renderScreen, renderTab} from '../../../dev/jest/renderApp';
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {buildHumidorRecords} from '../../../dev/testing/humidorBuilders';
 
 describe('AgeingCalendarScreen', () => {
@@ -26,7 +26,8 @@ describe('AgeingCalendarScreen', () => {
 
     await user.press(screen.getByRole('button', {name: /^4 May 2099/}));
 
-    expect(screen.getAllByRole('button', {name: /^Siglo/})).toHaveLength(2);
+    const sheet = within(screen.getByLabelText(/day 4 May$/));
+    expect(sheet.getAllByRole('button', {name: /Siglo/})).toHaveLength(2);
   });
 });
 
