@@ -2,13 +2,19 @@ import {NativeModules} from 'react-native';
 import {createNativeDependencies} from '../src/gateways/native/nativeDependencies';
 import {registerNativeApp} from '../src/registerNativeApp';
 import {connectEmulators} from './backend/connectEmulators';
-import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
+import {
+  buildTokenEndpoint,
+  EMULATOR_APP_CONFIG,
+} from './backend/emulatorSettings';
 
 // The emulators run on the computer that serves this bundle.
 const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL)
   .hostname;
 
-const dependencies = createNativeDependencies(EMULATOR_APP_CONFIG);
+const dependencies = createNativeDependencies({
+  ...EMULATOR_APP_CONFIG,
+  tokenEndpoint: buildTokenEndpoint(metroHost),
+});
 connectEmulators(dependencies.firebase, metroHost);
 
 registerNativeApp(dependencies);

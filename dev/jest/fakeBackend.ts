@@ -4,7 +4,7 @@ import {AppError} from '../../src/models/appError';
 import {
   signInMember,
   signOutUser,
-  watchUserId,
+  watchUser,
 } from '../../src/services/authService';
 import {callFunction} from '../../src/services/callableService';
 import {
@@ -27,10 +27,6 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   const recordServer = createMemoryRecordServer();
   const documentsByCollection = {...documents};
   const documentListeners = new Set<() => void>();
-  const handlers = {
-    listDeletedAccounts: () => ({deletedIds: []}),
-    ...functions,
-  };
   let preferences = member;
 
   function assertReachable() {
@@ -57,7 +53,7 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   jest.mocked(createFirestoreRecordServer).mockReturnValue(recordServer);
   jest.mocked(signInMember).mockReset().mockResolvedValue(member);
   jest.mocked(signOutUser).mockResolvedValue();
-  jest.mocked(watchUserId).mockReturnValue(jest.fn());
+  jest.mocked(watchUser).mockReturnValue(jest.fn());
   jest.mocked(watchMember).mockReturnValue(jest.fn());
   jest
     .mocked(updateMemberPreferences)
@@ -70,7 +66,7 @@ export function createFakeBackend({member, documents = {}, functions = {}}) {
   jest
     .mocked(callFunction)
     .mockImplementation(async (_firebase, contract, input) =>
-      handlers[contract.name](input),
+      functions[contract.name](input),
     );
   jest.mocked(fetchDocuments).mockImplementation(async (_firestore, source) => {
     assertReachable();

@@ -10,6 +10,8 @@ const environmentSchema = z.object({
 
 export interface AppConfig {
   firebaseOptions: {apiKey: string; projectId: string; appId: string};
+  /** Auth's REST token endpoint, and its error message for the token of a deleted user. */
+  tokenEndpoint: {url: string; deletedUserError: string};
   loginEmailDomain: string;
   membershipApplicationUrl: string;
 }
@@ -25,6 +27,10 @@ export function parseAppConfig(environment: unknown): AppConfig {
       apiKey: data.FIREBASE_API_KEY,
       projectId: data.FIREBASE_PROJECT_ID,
       appId: data.FIREBASE_APP_ID,
+    },
+    tokenEndpoint: {
+      url: 'https://securetoken.googleapis.com/v1/token',
+      deletedUserError: 'USER_NOT_FOUND',
     },
     loginEmailDomain: data.LOGIN_EMAIL_DOMAIN,
     membershipApplicationUrl: data.MEMBERSHIP_APPLICATION_URL,

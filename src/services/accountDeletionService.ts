@@ -1,15 +1,16 @@
-import {chunk} from 'es-toolkit/array';
 import type {SecureStorageGateway} from '../gateways/SecureStorageGateway';
+import type {AppConfig} from '../models/appConfig';
 import {
   deleteAccountContract,
   DELETION_CONFIRMATION,
-  listDeletedAccountsContract,
-  MAX_ACCOUNT_LOOKUP_COUNT,
 } from '../models/callables/account';
-import {callFunction} from './callableService';
-import type {FirebaseClient} from './firebaseClient';
 import {eraseLocalMember, listLocalMemberIds} from './installationService';
 import type {MemberClient} from './memberClient';
+import {
+  fetchTokenStatus,
+  readRefreshToken,
+  removeRefreshToken,
+} from './refreshTokenService';
 
 const DELETION_TIMEOUT_MS = 60_000;
 
@@ -23,7 +24,7 @@ export async function deleteAccount(client: MemberClient): Promise<void> {
 
 /** Erases the local data of signed-out members whose accounts were deleted, and returns their ids. */
 export async function eraseDeletedLocalMembers(
-  firebase: FirebaseClient,
+  config: AppConfig,
   secureStorage: SecureStorageGateway,
   signedInMemberId: string | null,
 ): Promise<string[]> {
@@ -31,16 +32,16 @@ export async function eraseDeletedLocalMembers(
     id => id !== signedInMemberId,
   );
   const erasedIds: string[] = [];
-  for (const memberIds of chunk(signedOutIds, MAX_ACCOUNT_LOOKUP_COUNT)) {
-    const {deletedIds} = await callFunction(
-      firebase,
-      listDeletedAccountsContract,
-      {memberIds},
-    );
-    await Promise.all(
-      deletedIds.map(id => eraseLocalMember(secureStorage, id)),
-    );
-    erasedIds.push(...deletedIds);
+  for (const memberId of signedOutIds) {
+    const refreshToken = await readRefreshToken(secureStorage, memberId);
+    const tokenStatus =
+      refreshToken && (await fetchTokenStatus(config, refreshToken));
+    if (tokenStatus === 'userDeleted') {
+      await eraseLocalMember(secureStorage, memberId);
+      erasedIds.push(memberId);
+    } else if (tokenStatus === 'revoked') {
+      await removeRefreshToken(secureStorage, memberId);
+    }
   }
   return erasedIds;
 }

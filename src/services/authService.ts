@@ -1,6 +1,6 @@
 import {
   EmailAuthProvider,
-  onAuthStateChanged,
+  onIdTokenChanged,
   reauthenticateWithCredential,
   signInWithEmailAndPassword,
   signOut,
@@ -82,9 +82,10 @@ export function signOutUser({auth}: FirebaseClient): Promise<void> {
   return signOut(auth);
 }
 
-export function watchUserId(
+/** Also reports a new refresh token, such as the one that a password change issues. */
+export function watchUser(
   {auth}: FirebaseClient,
-  onChange: (userId: string | undefined) => void,
+  onChange: (user: Pick<User, 'uid' | 'refreshToken'> | null) => void,
 ): () => void {
-  return onAuthStateChanged(auth, user => onChange(user?.uid));
+  return onIdTokenChanged(auth, onChange);
 }

@@ -1,6 +1,7 @@
 import type {SecureStorageGateway} from '../gateways/SecureStorageGateway';
 import {readCredentialOwner, removeCredentials} from './credentialService';
 import {generateId} from './ids';
+import {removeRefreshToken} from './refreshTokenService';
 import {openInstallationDatabase, openMemberStorage} from './storage/databases';
 
 const INSTALLATION_ID_KEY = 'installationId';
@@ -49,6 +50,7 @@ export async function eraseLocalMember(
   if ((await readCredentialOwner(secureStorage))?.memberId === memberId) {
     await removeCredentials(secureStorage);
   }
-  // This key goes last, so that an interrupted erasure is repeated.
+  // These go last, so that an interrupted erasure is repeated.
+  await removeRefreshToken(secureStorage, memberId);
   await openInstallationDatabase().removeItem(MEMBER_KEY_PREFIX + memberId);
 }

@@ -2,10 +2,11 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import {buildLoginEmail} from '../domain/username';
 import type {Member} from '../models/member';
 import {eraseDeletedLocalMembers} from '../services/accountDeletionService';
-import {signOutUser, watchUserId} from '../services/authService';
+import {signOutUser, watchUser} from '../services/authService';
 import {prepareInstallation} from '../services/installationService';
 import {logWarning} from '../services/logger';
 import {watchMember} from '../services/memberService';
+import {writeRefreshToken} from '../services/refreshTokenService';
 import {
   signInWithCredentials,
   signInWithSavedCredentials,
@@ -68,10 +69,14 @@ export function createSessionStore(
   function startSession(session: MemberSession): void {
     store.setState({phase: {status: 'signedIn', session}});
     subscriptions = [
-      watchUserId(firebase, userId => {
-        if (userId !== session.memberId) {
+      watchUser(firebase, user => {
+        if (user?.uid !== session.memberId) {
           session.signOut('sessionExpired');
+          return;
         }
+        writeRefreshToken(secureStorage, user.uid, user.refreshToken).catch(
+          error => logWarning('writeRefreshToken failed', error),
+        );
       }),
       watchMember(firebase, session.memberId, {
         onSuspended: () => session.signOut('accountSuspended'),
@@ -165,7 +170,7 @@ export function createSessionStore(
 
   async function eraseDeletedAccounts(): Promise<void> {
     const erasedIds = await eraseDeletedLocalMembers(
-      firebase,
+      config,
       secureStorage,
       getCurrentSession()?.memberId ?? null,
     );

@@ -3,9 +3,6 @@ import {idSchema} from '../fields';
 import {exportCollectionSchema, exportedDocumentSchema} from '../memberExport';
 
 export const DELETION_CONFIRMATION = 'DELETE';
-// The limits of Auth's getUsers().
-export const MAX_ACCOUNT_LOOKUP_COUNT = 100;
-const MAX_USER_ID_LENGTH = 128;
 
 export const exportMemberDataContract = {
   name: 'exportMemberData',
@@ -24,15 +21,4 @@ export const deleteAccountContract = {
   name: 'deleteAccount',
   inputSchema: z.object({confirmation: z.literal(DELETION_CONFIRMATION)}),
   outputSchema: z.object({}),
-};
-
-export const listDeletedAccountsContract = {
-  name: 'listDeletedAccounts',
-  inputSchema: z.object({
-    memberIds: z
-      .array(idSchema.max(MAX_USER_ID_LENGTH))
-      .min(1)
-      .max(MAX_ACCOUNT_LOOKUP_COUNT),
-  }),
-  outputSchema: z.object({deletedIds: z.array(idSchema)}),
 };
