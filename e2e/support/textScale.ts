@@ -31,7 +31,9 @@ export function setTextScale(page: Page, textScale: number) {
     if (scale === 1) {
       return;
     }
-    for (const element of document.querySelectorAll('[style*="font-size"]')) {
+    for (const element of document.querySelectorAll(
+      '[style*="font-size"]:not(svg *)',
+    )) {
       const elementScale = Math.min(scale, getMaxScale(element));
       const {fontSize, lineHeight} = element.style;
       const scaledStyle = {
