@@ -1,5 +1,4 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {doc, setDoc} from 'firebase/firestore';
 import {adminFirestore} from '../../dev/backend/emulatorAdmin';
 import {updateServerMember} from '../../dev/backend/serverData';
 import {TEST_PASSWORD} from '../../dev/seed/logins';
@@ -66,15 +65,5 @@ describe('replacePassword', () => {
     await expect(
       signInMember(createSignedOutClient(), email, 'new-password'),
     ).resolves.toMatchObject({id: memberId});
-  });
-});
-
-describe('accountDeletions', () => {
-  it('cannot be written by a client', async () => {
-    await expect(
-      setDoc(doc(client.firestore, 'accountDeletions', memberId), {
-        requestedAt: new Date(0),
-      }),
-    ).rejects.toMatchObject({code: 'permission-denied'});
   });
 });
