@@ -1,11 +1,8 @@
 import {chunk} from 'es-toolkit/array';
 import {FirebaseAuthError} from 'firebase-admin/auth';
 import type {DocumentSnapshot, Query} from 'firebase-admin/firestore';
-import {createRsvpSource} from '../../../src/models/rsvp';
-import {parseDocuments} from '../../../src/services/parseDocuments';
 import {auth, firestore} from '../adminApp';
 import {releaseMemberSeats} from '../gatherings/releaseMemberSeats';
-import {commitToGatherings} from '../gatherings/rsvpQueries';
 import {buildOwnerQuery, OWNED_COLLECTIONS} from './memberQueries';
 
 const QUERY_PAGE_SIZE = 5000;
@@ -35,17 +32,6 @@ async function deleteQueryResults(query: Query): Promise<void> {
   }
 }
 
-async function deleteRsvps(memberId: string): Promise<void> {
-  const {docs} = await buildOwnerQuery('rsvps', memberId).get();
-  const rsvps = parseDocuments(
-    createRsvpSource(memberId),
-    docs.map(snapshot => ({...snapshot.data(), id: snapshot.id})),
-  );
-  await deleteDocuments(docs);
-  // A reply that committed after releaseMemberSeats would hold a seat that no RSVP records.
-  await commitToGatherings(rsvps, {type: 'erase', memberId});
-}
-
 async function deleteAuthUser(userId: string): Promise<void> {
   try {
     await auth.deleteUser(userId);
@@ -63,12 +49,9 @@ async function deleteAuthUser(userId: string): Promise<void> {
 export async function eraseAccount(memberId: string): Promise<void> {
   await releaseMemberSeats(memberId);
   for (const collection of OWNED_COLLECTIONS) {
-    if (collection === 'rsvps') {
-      await deleteRsvps(memberId);
-    } else {
-      await deleteQueryResults(buildOwnerQuery(collection, memberId));
-    }
+    await deleteQueryResults(buildOwnerQuery(collection, memberId));
   }
+  await firestore.doc(`lastUploads/${memberId}`).delete();
   await firestore.doc(`members/${memberId}`).delete();
   await deleteAuthUser(memberId);
 }
