@@ -66,6 +66,15 @@ describe('Article', () => {
     ).toEqual(['•', '3.', '4.']);
   });
 
+  it.each([
+    ['once above columns that fit', 'Seco', 1],
+    ['in each row of a table that is too wide', 'a'.repeat(60), 2],
+  ])('shows a column heading %s', (_layout, cell, expectedCount) => {
+    renderArticle(`| Leaf | Use |\n|-|-|\n| ${cell} | 1 |\n| Ligero | 2 |`);
+
+    expect(screen.getAllByText('Leaf')).toHaveLength(expectedCount);
+  });
+
   it('keeps lettered items as typed', () => {
     renderArticle('(a) cut, (b) light, (c) wait');
 

@@ -7,9 +7,14 @@ import {Divider} from '../Divider';
 import {BandLogo} from '../drawings/BandLogo';
 import {MARKDOWN_BLOCK_RULES} from './markdownBlockRules';
 import {markdownParser} from './markdownParser';
+import {MARKDOWN_TABLE_RULES} from './markdownTableRules';
 import {MARKDOWN_TEXT_RULES} from './markdownTextRules';
 
-const MARKDOWN_RULES = {...MARKDOWN_BLOCK_RULES, ...MARKDOWN_TEXT_RULES};
+const MARKDOWN_RULES = {
+  ...MARKDOWN_BLOCK_RULES,
+  ...MARKDOWN_TABLE_RULES,
+  ...MARKDOWN_TEXT_RULES,
+};
 
 interface ArticleProps {
   overline: string;

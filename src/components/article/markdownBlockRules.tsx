@@ -7,7 +7,6 @@ import type {
 } from 'react-native-markdown-display';
 import {AppText} from '../AppText';
 import {MarkdownImage} from './MarkdownImage';
-import {MarkdownTable} from './MarkdownTable';
 
 function createViewRule(className: string): RenderFunction {
   return (node, children) => (
@@ -56,15 +55,6 @@ function renderImage(
   );
 }
 
-function renderTable(node: ASTNode, children: ReactNode[]): ReactNode {
-  const headerRow = node.children[0]?.children[0];
-  return (
-    <MarkdownTable key={node.key} columnCount={headerRow?.children.length ?? 1}>
-      {children}
-    </MarkdownTable>
-  );
-}
-
 export const MARKDOWN_BLOCK_RULES: RenderRules = {
   body: createViewRule('gap-4'),
   paragraph: createViewRule(''),
@@ -85,8 +75,4 @@ export const MARKDOWN_BLOCK_RULES: RenderRules = {
   fence: renderCodeBlock,
   image: renderImage,
   blocklink: createViewRule('gap-2'),
-  table: renderTable,
-  tr: createViewRule('flex-row gap-3 border-b border-border py-2.5'),
-  th: createViewRule('flex-1'),
-  td: createViewRule('flex-1'),
 };

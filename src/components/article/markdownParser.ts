@@ -21,7 +21,7 @@ export const markdownParser = MarkdownIt({
   'lheading',
 ]);
 
-function extractText(node: ASTNode): string {
+export function extractText(node: ASTNode): string {
   if (['softbreak', 'hardbreak', 'image'].includes(node.type)) {
     return ' ';
   }
