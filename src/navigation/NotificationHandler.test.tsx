@@ -20,7 +20,7 @@ const documents = {
     buildAttendees({[member.id]: 'waitlisted'}),
   ),
   letters: [buildLetter({id: 'winter', title: 'Winter letter'})],
-  deskThreads: [buildDeskThread({id: 'guest', memberId: member.id})],
+  deskThreads: [buildDeskThread({memberId: member.id})],
 };
 const ageingBoxChanges = [
   {
@@ -82,7 +82,7 @@ describe('NotificationHandler', () => {
   it.each([
     {name: 'GatheringDetail', params: {gatheringId: 'dinner'}},
     {name: 'BoxDetail', params: {boxId: 'box'}},
-    {name: 'DeskThread', params: {threadId: 'guest'}},
+    {name: 'DeskThreadList'},
   ])('asks for the permission on $name', async route => {
     const {gateways} = await renderHome();
 
