@@ -21,6 +21,8 @@ const TIMING = {
 };
 // A cubic ease-out starts at three times its mean speed, so a fling continues at the release velocity.
 const FLING_SECONDS = CAMERA_ANIMATION_MS / 1000 / 3;
+// Without a limit, quick presses on two different pins count as a double tap.
+const DOUBLE_TAP_MAX_DISTANCE_PT = 32;
 
 /** Returns a camera on the UI thread that follows `targetCamera`, pans, pinches and double taps. */
 export function useAnimatedCamera({
@@ -71,6 +73,7 @@ export function useAnimatedCamera({
       });
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
+      .maxDistance(DOUBLE_TAP_MAX_DISTANCE_PT)
       .onEnd(({x, y}) => {
         finishGesture(zoomAtPoint(1, x, y));
       });
