@@ -68,10 +68,13 @@ export function useInboxThreads(
 export function useDeskThread(threadId: string): DocumentState<DeskThread> {
   const member = useMember();
   const ownThreadsSource = useThreadSource('memberId', member.id);
+  const {documents: ownThreads} = useDocuments(ownThreadsSource);
+  const isInboxThread =
+    member.role === 'staff' && !ownThreads.some(({id}) => id === threadId);
   // A reply moves a thread between the inbox's lists, so staff listen to the thread itself.
   const singleThreadSource = useThreadSource('id', threadId);
   return useDocument(
-    member.role === 'staff' ? singleThreadSource : ownThreadsSource,
+    isInboxThread ? singleThreadSource : ownThreadsSource,
     threadId,
   );
 }

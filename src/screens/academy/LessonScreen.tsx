@@ -7,10 +7,13 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {ContentFallback} from '../../components/states/ContentFallback';
 import {EmptyState} from '../../components/states/EmptyState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {SyncMark} from '../../components/SyncMark';
 import {estimateReadingMinutes} from '../../domain/articles/readingTime';
 import {useCourse} from '../../hooks/academy/useCourse';
+import {useMember} from '../../hooks/session/useSession';
 import {joinDetails} from '../../i18n/formatting';
 import type {ScreenProps} from '../../navigation/routes';
+import {buildProgressId} from '../../services/lessonProgressService';
 import {LessonFooter} from './components/LessonFooter';
 
 export function LessonScreen({
@@ -18,6 +21,7 @@ export function LessonScreen({
   navigation,
 }: ScreenProps<'Lesson'>): ReactNode {
   const {t} = useTranslation(['academy', 'letters']);
+  const member = useMember();
   const {sections, lessons, ...state} = useCourse();
   const lesson = lessons.find(({id}) => id === route.params.lessonId);
   const section =
@@ -60,6 +64,10 @@ export function LessonScreen({
       <ScrollContent>
         {state.isOffline && <OfflineBanner />}
         <Article overline={overline} title={lesson.title} body={lesson.body} />
+        <SyncMark
+          collection="progress"
+          id={buildProgressId(member.id, lesson.id)}
+        />
       </ScrollContent>
     </StackScreen>
   );

@@ -13,6 +13,8 @@ import {formatDate, joinDetails} from '../../i18n/formatting';
 import {letterSource} from '../../models/letter';
 import type {ScreenProps} from '../../navigation/routes';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function LetterScreen({
   route,
   navigation,
@@ -32,7 +34,10 @@ export function LetterScreen({
           <Article
             overline={joinDetails(
               t('masthead'),
-              formatDate(letter.issuedOn, 'longDate'),
+              formatDate(letter.issuedOn, 'longDate').replace(
+                / /g,
+                NO_BREAK_SPACE,
+              ),
             )}
             title={letter.title}
             body={letter.body}

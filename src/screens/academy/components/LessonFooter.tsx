@@ -5,11 +5,8 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
-import {SyncMark} from '../../../components/SyncMark';
 import type {CourseLesson} from '../../../domain/academy/course';
 import {useSetLessonComplete} from '../../../hooks/academy/useSetLessonComplete';
-import {useMember} from '../../../hooks/session/useSession';
-import {buildProgressId} from '../../../services/lessonProgressService';
 
 interface LessonFooterProps {
   lesson: CourseLesson;
@@ -22,7 +19,6 @@ export function LessonFooter({
 }: LessonFooterProps): ReactNode {
   const {t} = useTranslation(['academy', 'common']);
   const navigation = useNavigation();
-  const member = useMember();
   const completeAction = useSetLessonComplete(lesson.id);
 
   if (!lesson.isComplete) {
@@ -39,13 +35,12 @@ export function LessonFooter({
     <>
       <View className="flex-row items-center gap-2.5 rounded-card bg-surface py-1 pl-4 pr-1">
         <Icon name="checkCircle" isFilled />
-        <View accessible aria-live="polite" className="flex-1">
-          <AppText variant="bodyMedium">{t('lessonComplete')}</AppText>
-          <SyncMark
-            collection="progress"
-            id={buildProgressId(member.id, lesson.id)}
-          />
-        </View>
+        <AppText
+          variant="bodyMedium"
+          accessibilityLiveRegion="polite"
+          className="flex-1">
+          {t('complete')}
+        </AppText>
         <Button
           isCompact
           variant="text"

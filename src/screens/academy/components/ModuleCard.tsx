@@ -35,14 +35,16 @@ export function ModuleCard({
         onPress={() => setIsExpandedByMember(!isExpanded)}
         className="gap-2.5 py-4 active:opacity-60">
         <View className="flex-row items-center gap-2">
-          <AppText variant="heading" className="flex-1">
-            {academyModule?.title ?? t('otherLessons')}
-          </AppText>
-          {percent === 100 ? (
-            <Badge label={t('complete')} isEmphasized />
-          ) : (
-            <AppText variant="caption">{t('percent', {percent})}</AppText>
-          )}
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <AppText variant="heading" className="max-w-full">
+              {academyModule?.title ?? t('otherLessons')}
+            </AppText>
+            {percent === 100 ? (
+              <Badge label={t('complete')} isEmphasized />
+            ) : (
+              <AppText variant="caption">{t('percent', {percent})}</AppText>
+            )}
+          </View>
           <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={16} />
         </View>
         <ProgressBar fraction={percent / 100} />

@@ -63,14 +63,14 @@ export function MessageComposer({
     <>
       {notice ? <Notice message={notice} /> : null}
       <View className="flex-row items-end gap-2.5">
-        <View className="min-h-control flex-1 justify-center rounded-[26px] border border-border bg-surface px-4 py-1.5">
+        <View className="min-h-control flex-1 justify-center rounded-[26px] border border-border bg-surface px-4">
           <ThemedTextInput
             multiline
             aria-label={t('thread.reply')}
             placeholder={t('thread.reply')}
             value={draft}
             onChangeText={setDraft}
-            className="max-h-32 px-0 py-2"
+            className="max-h-36 px-0 py-3"
           />
         </View>
         <SendButton

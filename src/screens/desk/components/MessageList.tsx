@@ -33,47 +33,42 @@ export function MessageList({thread, isOffline}: MessageListProps): ReactNode {
   }
 
   return (
-    <>
-      {isOffline && (
-        <View className="px-5 py-2">
-          <OfflineBanner />
-        </View>
-      )}
-      <ScrollView
-        ref={scrollRef}
-        contentContainerStyle={[contentInsets, {gap: CARD_GAP}]}
-        onContentSizeChange={scrollToLastMessage}
-        // The keyboard and a growing composer shrink the list.
-        onLayout={scrollToLastMessage}>
-        <View className="gap-1.5 pb-2">
-          {ownRole === 'staff' && (
-            <AppText variant="label">{formatThreadMember(thread)}</AppText>
-          )}
-          <AppText variant="title" role="heading">
-            {thread.subject}
-          </AppText>
-          <View className="flex-row flex-wrap gap-2">
-            <Badge label={t(`category.${thread.category}`)} />
-            <Badge
-              label={t(`status.${thread.status}`)}
-              isEmphasized={thread.status !== 'closed'}
-            />
-          </View>
-        </View>
-        {thread.messages.map(message => (
-          <MessageBubble
-            key={message.id}
-            message={message}
-            senderName={senderNames[message.from]}
-            isOutgoing={message.from === ownRole}
-          />
-        ))}
-        {thread.status === 'closed' && !isThreadFull(thread) && (
-          <AppText variant="caption" className="pt-2 text-center">
-            {t('thread.closedHint')}
-          </AppText>
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={[contentInsets, {gap: CARD_GAP}]}
+      onContentSizeChange={scrollToLastMessage}
+      // The keyboard and a growing composer shrink the list.
+      onLayout={scrollToLastMessage}>
+      <View className="gap-1.5 pb-2">
+        {ownRole === 'staff' && (
+          <AppText variant="label">{formatThreadMember(thread)}</AppText>
         )}
-      </ScrollView>
-    </>
+        <AppText variant="title" role="heading">
+          {thread.subject}
+        </AppText>
+        <View className="flex-row flex-wrap gap-2">
+          <Badge label={t(`category.${thread.category}`)} />
+          <Badge
+            label={t(`status.${thread.status}`)}
+            isEmphasized={thread.status !== 'closed'}
+          />
+        </View>
+      </View>
+      {thread.messages.map(message => (
+        <MessageBubble
+          key={message.id}
+          message={message}
+          senderName={senderNames[message.from]}
+          isOutgoing={message.from === ownRole}
+        />
+      ))}
+      {thread.status === 'closed' && !isThreadFull(thread) && (
+        <AppText variant="caption" className="pt-2 text-center">
+          {t('thread.closedHint')}
+        </AppText>
+      )}
+      {/* The list opens at its end, where the banner is in view. */}
+      {isOffline && <OfflineBanner />}
+    </ScrollView>
   );
 }

@@ -24,6 +24,13 @@ interface LoungeSheetProps {
   onClearSelection: () => void;
 }
 
+/** Decorative: the whole sheet can be dragged, and its header has a button for screen readers. */
+function SheetHandle(): ReactNode {
+  return (
+    <View className="mb-1 mt-3 h-1 w-10 self-center rounded-full bg-border" />
+  );
+}
+
 export function LoungeSheet({
   lounges,
   selectedLounges,
@@ -33,7 +40,7 @@ export function LoungeSheet({
   onClearSelection,
 }: LoungeSheetProps): ReactNode {
   const {t} = useTranslation('lounges');
-  const sheetStyles = useSheetStyles();
+  const {backgroundStyle} = useSheetStyles();
   const paddingBottom = useBottomMargin();
   const sheetRef = useRef<BottomSheet>(null);
   const snapPoints = useMemo(
@@ -63,13 +70,14 @@ export function LoungeSheet({
       enableDynamicSizing={false}
       animateOnMount={false}
       onChange={snapIndex => setIsExpanded(snapIndex > 0)}
-      {...sheetStyles}>
+      backgroundStyle={backgroundStyle}
+      handleComponent={SheetHandle}>
       <View className="min-h-touch flex-row items-center gap-1 pl-5 pr-2.5">
         <AppText
           variant="overline"
           role="heading"
           accessibilityLiveRegion="polite"
-          className="flex-1">
+          className="flex-1 py-2">
           {hasSelection
             ? t('selectedCount', {count: selectedLounges.length})
             : t('totalCount', {count: lounges.length})}

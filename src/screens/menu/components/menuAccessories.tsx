@@ -13,11 +13,8 @@ import {useLetters} from '../../../hooks/letters/useLetters';
 import {useLounges} from '../../../hooks/lounges/useLounges';
 
 export function LoungeCountLabel(): ReactNode {
-  const {t} = useTranslation('lounges');
   const count = useLounges().documents.length;
-  return (
-    count > 0 && <AppText variant="caption">{t('count', {count})}</AppText>
-  );
+  return count > 0 && <AppText variant="caption">{count}</AppText>;
 }
 
 export function AcademyProgressLabel(): ReactNode {
