@@ -35,6 +35,16 @@ describe('Home', () => {
     ).toBeOnTheScreen();
   });
 
+  it('shows an open offer above an earlier gathering', async () => {
+    const options = buildOptions({self: 'offered'});
+    options.documents.gatherings.push(buildGathering({startsAt: Date.now()}));
+
+    await renderTab('Home', options);
+
+    const overlines = await screen.findAllByText(/^Next gathering|^A place/);
+    expect(overlines[0]).toHaveTextContent('A place has come free');
+  });
+
   it('does not show a cancelled gathering as the next one', async () => {
     await renderTab('Home', buildOptions({}, {status: 'cancelled'}));
 

@@ -36,7 +36,9 @@ describe('ReadyBoxesCard', () => {
   afterEach(() => nowSpy?.mockRestore());
 
   it('lists three boxes and counts the rest', async () => {
-    await renderTab('Home', {records: buildHumidorRecords({}, {}, {}, {}, {})});
+    const boxes = [1, 2, 3, 4, 5].map(day => ({readyOn: `2026-12-0${day}`}));
+
+    await renderTab('Home', {records: buildHumidorRecords(...boxes)});
 
     expect(screen.getAllByText('Partagás Serie D No. 4')).toHaveLength(3);
     expect(screen.getByText('2 more')).toBeOnTheScreen();

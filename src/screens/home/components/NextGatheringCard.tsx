@@ -96,10 +96,10 @@ export function NextGatheringCard({
   }
   return (
     <>
+      <OfferCards summaries={summaries} />
       {!hasOpenOffer(nextSummary) && (
         <UpcomingGatheringCard summary={nextSummary} />
       )}
-      <OfferCards summaries={summaries} />
     </>
   );
 }

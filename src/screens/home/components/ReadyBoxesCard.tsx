@@ -59,14 +59,11 @@ function ReadyBoxRow({item, vitola}: ReadyBoxRowProps): ReactNode {
   );
 }
 
-/** Lists the boxes that came ready last, and counts the others. `items` must be sorted by `readyOn`, latest first. */
 function ReadyBoxList({items}: {items: InventoryItem[]}): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'readyCard'});
   const openTab = useOpenTab();
   const profileIndex = useProfileIndex();
-  const listedItems = items
-    .slice(0, MAX_LISTED_BOX_COUNT)
-    .filter(({box}) => box.readyOn === items[0]?.box.readyOn);
+  const listedItems = items.slice(0, MAX_LISTED_BOX_COUNT);
   const unlistedCount = items.length - listedItems.length;
   return (
     <View
