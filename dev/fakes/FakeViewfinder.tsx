@@ -34,7 +34,7 @@ export function FakeViewfinder({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View
-      className={`absolute inset-0 items-center justify-center pb-10 ${isTorchOn ? 'bg-border' : 'bg-surface-muted'}`}>
+      className={`absolute inset-0 items-center justify-center pb-32 ${isTorchOn ? 'bg-border' : 'bg-surface-muted'}`}>
       <Button
         variant="text"
         label="Simulate a scan"

@@ -66,6 +66,24 @@ test('gathering detail and pass', async ({page}) => {
   await captureScreen(page, 'pass');
 });
 
+test('gathering without a reply, and a failed calendar item', async ({
+  page,
+}) => {
+  await signIn(page, await createTestMember());
+  await openGathering(page, {title: 'Rum and Robustos'});
+  await captureScreen(page, 'gathering-no-reply');
+  await pressButton(page, 'Agenda');
+  await pressButton(page, 'Agenda');
+  await page.evaluate(() =>
+    window.fakeGateways.calendar.state.setState({
+      rejectedTitles: ['Rum and Robustos: Two robustos'],
+    }),
+  );
+  await pressButton(page, 'Add to calendar');
+  await findText(page, /^Could not add/).waitFor();
+  await captureScreen(page, 'gathering-calendar-failure');
+});
+
 test('long names and pass states', async ({page}) => {
   const member = await createTestMember({displayName: LONG_NAME});
   const gathering = await createTestGathering(

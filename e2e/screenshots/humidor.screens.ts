@@ -26,9 +26,7 @@ test('humidor and ageing calendar', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
   await findText(page, 'Partagás Lusitanias').waitFor();
   await findText(page, 'Accept place').waitFor();
-  await findText(page, /more boxes are ready$/).evaluate(row =>
-    row.scrollIntoView({block: 'center'}),
-  );
+  await findText(page, /^\d+ more$/).evaluate(row => row.scrollIntoView());
   await captureScreen(page, 'home-ready-boxes');
   await openTab(page, 'Humidor');
   await captureScreen(page, 'humidor');

@@ -11,7 +11,7 @@ import {
 } from '../../services/calendarService';
 import {logBackgroundFailure} from '../../services/connectivity';
 import {uploadCalendarEventIds} from '../../services/rsvpService';
-import {showToast} from '../app/toasts';
+import {showErrorToast, showToast} from '../app/toasts';
 import {useAction, type Action} from '../app/useAction';
 import {useGateways} from '../app/useAppDependencies';
 import {useConfirmation} from '../app/useConfirmation';
@@ -48,7 +48,7 @@ export function useAddToCalendar(gathering: Gathering): Action {
     );
   }
 
-  async function offerSettings(error: unknown): Promise<void> {
+  const settingsPromptAction = useAction(async (error: unknown) => {
     const isConfirmed = await requestConfirmation({
       title: t('calendar.deniedTitle'),
       message: describeError(error),
@@ -57,24 +57,27 @@ export function useAddToCalendar(gathering: Gathering): Action {
     if (isConfirmed) {
       await links.openSettings();
     }
+  });
+
+  async function saveGathering(): Promise<void> {
+    const items = buildCalendarItems(gathering, t('calendar.eventNotes'));
+    const result = await saveCalendarItems(
+      session,
+      calendar,
+      gathering.id,
+      items,
+    );
+    uploadMutation.mutate(result.eventIds);
+    showResult(result);
   }
 
-  return useAction(async () => {
-    const items = buildCalendarItems(gathering, t('calendar.eventNotes'));
-    try {
-      const result = await saveCalendarItems(
-        session,
-        calendar,
-        gathering.id,
-        items,
-      );
-      uploadMutation.mutate(result.eventIds);
-      showResult(result);
-    } catch (error) {
-      if (!hasErrorCode(error, 'calendarAccessDenied')) {
-        throw error;
-      }
-      await offerSettings(error);
+  function handleSaveError(error: unknown): void {
+    if (hasErrorCode(error, 'calendarAccessDenied')) {
+      settingsPromptAction.run(error);
+    } else {
+      showErrorToast(error);
     }
-  });
+  }
+
+  return useAction(saveGathering, handleSaveError);
 }

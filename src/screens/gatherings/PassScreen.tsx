@@ -52,11 +52,7 @@ function UnavailablePass({summary}: {summary: GatheringSummary}): ReactNode {
     <EmptyState
       icon="qrCode"
       title={t('pass.unavailable.title')}
-      message={
-        closureReason
-          ? t(`reply.${closureReason}`)
-          : t('pass.unavailable.notGoing')
-      }>
+      message={t(`pass.unavailable.${closureReason ?? 'notGoing'}`)}>
       <Button
         variant="outlined"
         label={t('pass.unavailable.action')}
@@ -95,9 +91,11 @@ function PassContent({summary}: {summary: GatheringSummary}): ReactNode {
           <PassOpeningTime gathering={gathering} />
         )}
       </PassTicket>
-      <AppText variant="caption" className="pt-2 text-center">
-        {isOpen ? t('pass.instruction') : t('pass.opensExplanation')}
-      </AppText>
+      {state === 'going' && (
+        <AppText variant="caption" className="pt-2 text-center">
+          {isOpen ? t('pass.instruction') : t('pass.opensExplanation')}
+        </AppText>
+      )}
     </>
   );
 }

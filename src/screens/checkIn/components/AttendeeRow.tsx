@@ -49,46 +49,47 @@ export function AttendeeRow({
   );
 
   return (
-    <View className="min-h-[68px] flex-row items-center gap-2 rounded-card bg-surface py-3 pl-4 pr-3">
+    <View className="min-h-[68px] flex-row flex-wrap items-center gap-2 rounded-card bg-surface py-3 pl-4 pr-3">
       {state === 'waitlisted' && (
         <AppText variant="title" className="min-w-6">
           {position}
         </AppText>
       )}
-      <View accessible className="flex-1">
+      <View accessible className="min-w-[39%] flex-1">
         <AppText variant="bodyMedium" numberOfLines={3}>
           {name}
         </AppText>
         <AppText variant="caption">{details}</AppText>
       </View>
-      {state === 'going' && isPassOpen(gathering, now) && (
-        <Button
-          isCompact
-          label={t('attendees.checkIn')}
-          accessibilityLabel={t('attendees.checkInMember', {name})}
-          isBusy={checkInAction.isRunning}
-          onPress={checkInAction.run}
-          className="max-w-[45%]"
-        />
-      )}
-      {isEditable && state === 'checked_in' && (
-        <Button
-          isCompact
-          variant="tonal"
-          label={t('common:actions.undo')}
-          accessibilityLabel={t('attendees.undoMember', {name})}
-          isBusy={undoAction.isRunning}
-          onPress={undoAction.run}
-        />
-      )}
-      {isEditable && state !== 'checked_in' && (
-        <IconButton
-          icon="trash"
-          label={t('attendees.removeMember', {name})}
-          isDisabled={removeAction.isRunning}
-          onPress={removeAction.run}
-        />
-      )}
+      <View className="flex-row items-center gap-2">
+        {state === 'going' && isPassOpen(gathering, now) && (
+          <Button
+            isCompact
+            label={t('attendees.checkIn')}
+            accessibilityLabel={t('attendees.checkInMember', {name})}
+            isBusy={checkInAction.isRunning}
+            onPress={checkInAction.run}
+          />
+        )}
+        {isEditable && state === 'checked_in' && (
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('common:actions.undo')}
+            accessibilityLabel={t('attendees.undoMember', {name})}
+            isBusy={undoAction.isRunning}
+            onPress={undoAction.run}
+          />
+        )}
+        {isEditable && state !== 'checked_in' && (
+          <IconButton
+            icon="trash"
+            label={t('attendees.removeMember', {name})}
+            isDisabled={removeAction.isRunning}
+            onPress={removeAction.run}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -33,7 +33,11 @@ export function GatheringSelector({
         })}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-touch max-w-full flex-row items-center gap-2 self-center rounded-full border border-border bg-surface px-4 active:opacity-70">
-        <AppText variant="label" numberOfLines={1} className="shrink">
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="shrink">
           {title}
         </AppText>
         <AppText

@@ -23,7 +23,10 @@ function AgendaRow({
 }): ReactNode {
   return (
     <View accessible className="flex-row items-center pb-3">
-      <AppText variant="heading" className="min-w-16 pr-2">
+      <AppText
+        variant="heading"
+        maxFontSizeMultiplier={1.25}
+        className="w-[70px]">
         {formatDate(startsAt, 'time')}
       </AppText>
       <View className="flex-1 border-l border-border pl-3.5">
