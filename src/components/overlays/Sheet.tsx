@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, useWindowDimensions} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PAGE_MARGIN} from '../../constants/theme';
 import {useBackPress} from '../../hooks/app/useBackPress';
@@ -18,6 +18,19 @@ import {useSheetStyles} from './useSheetStyles';
 const MAX_HEIGHT_RATIO = 0.85;
 // With the 4 pt indicator, the handle is a 44 pt touch target.
 const HANDLE_STYLE = {paddingTop: 16, paddingBottom: 24};
+
+const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+});
+
+/** VoiceOver skips only the siblings of a modal view, and this is the navigator's sibling. */
+function SheetContainer({children}: {children?: ReactNode}): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   const {t} = useTranslation();
@@ -82,6 +95,7 @@ export function Sheet({
       enableContentPanningGesture={false}
       stackBehavior="push"
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       handleStyle={HANDLE_STYLE}
       {...sheetStyles}>
