@@ -1,30 +1,21 @@
 // Builds the release bundle of each platform, checks its contents and compiles it to Hermes bytecode.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import path from 'node:path';
 import * as z from 'zod';
+import {assertReleaseSources, type BundlePlatform} from './bundleSources';
 
-const PLATFORMS = ['ios', 'android'];
+const PLATFORMS: BundlePlatform[] = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 8_000_000;
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 const sourceMapSchema = z.object({sources: z.array(z.string())});
 
-function assertNoDevModules(sourceMapPath: string): void {
-  const {sources} = sourceMapSchema.parse(
-    JSON.parse(readFileSync(sourceMapPath, 'utf8')),
-  );
-  const devSources = sources.filter(source =>
-    path.resolve(source).startsWith(path.resolve('dev') + path.sep),
-  );
-  if (devSources.length > 0) {
-    throw new Error(
-      `${sourceMapPath} lists modules from dev/: ${devSources.join(', ')}`,
-    );
-  }
+function readSources(sourceMapPath: string): string[] {
+  const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sourceMapSchema.parse(sourceMap).sources;
 }
 
-function bundlePlatform(platform: string): void {
+function bundlePlatform(platform: BundlePlatform): void {
   const outputDirectory = `build/${platform}`;
   const bundlePath = `${outputDirectory}/index.bundle`;
   const bytecodePath = `${outputDirectory}/index.hbc`;
@@ -36,14 +27,17 @@ function bundlePlatform(platform: string): void {
       `--platform=${platform}`,
       '--entry-file=index.js',
       '--dev=false',
-      '--minify=false',
+      // As in android/app/build.gradle and ios/.xcode.env.
+      '--minify=true',
+      // Metro's cache key covers neither .env nor babel.config.js.
+      '--reset-cache',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
       `--assets-dest=${outputDirectory}`,
     ],
     {stdio: ['ignore', 'ignore', 'inherit']},
   );
-  assertNoDevModules(`${bundlePath}.map`);
+  assertReleaseSources(platform, readSources(`${bundlePath}.map`));
   // The flags of React Native's own release builds.
   execFileSync(
     HERMESC_PATH,

@@ -10,7 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {once} from 'es-toolkit/function';
 import {limitAsync} from 'es-toolkit/promise';
-import {escape} from 'es-toolkit/string';
+import {escape} from 'es-toolkit/string/escape';
 import {t} from 'i18next';
 import {Platform} from 'react-native';
 import {
