@@ -19,6 +19,12 @@ const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
 
 test('diary and register before the first download', async ({page}) => {
   await page.route(FIRESTORE_URL_PATTERN, () => {});
+  // Without this, the requests would time out before the skeletons are captured.
+  await page.addInitScript(() => {
+    const setTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...timerArguments) =>
+      delayMs >= 5000 ? 0 : setTimer(callback, delayMs, ...timerArguments);
+  });
   await openTestDiary(page);
   await captureScreen(page, 'diary-loading');
   await pressButton(page, 'Diary in numbers');

@@ -21,7 +21,11 @@ export function Badge({
     <View
       className={`max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${isEmphasized ? 'bg-primary' : 'bg-surface-muted'}`}>
       {icon && <Icon name={icon} size={14} color={color} isFilled />}
-      <AppText variant="badge" color={color} className="shrink">
+      <AppText
+        variant="badge"
+        maxFontSizeMultiplier={1.5}
+        color={color}
+        className="shrink">
         {label}
       </AppText>
     </View>

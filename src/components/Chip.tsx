@@ -31,9 +31,9 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-expanded={isExpanded}
       onPress={() => onPress()}
-      className="min-h-touch min-w-touch max-w-64 justify-center active:opacity-60">
+      className="min-h-touch min-w-touch max-w-72 justify-center py-1 active:opacity-60">
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-primary bg-primary' : 'border-border'}`}>
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border'}`}>
         <AppText
           variant="captionMedium"
           color={color}

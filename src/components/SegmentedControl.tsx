@@ -37,6 +37,7 @@ export function SegmentedControl<T extends string | number>({
               className={`grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}>
               <AppText
                 variant="captionMedium"
+                maxFontSizeMultiplier={1.5}
                 color={isSelected ? 'onPrimary' : 'textPrimary'}
                 className="text-center">
                 {option.label}

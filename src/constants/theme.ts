@@ -89,6 +89,7 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const PAGE_MARGIN = 20;
 export const CARD_GAP = 12;
+export const HEADER_GAP = 8;
 export const SHEET_RADIUS = 32;
 export const TAB_BAR_HEIGHT = 64;
 export const ANIMATION_DURATION_MS = 200;

@@ -7,7 +7,7 @@ import {useTheme} from '../../hooks/app/useTheme';
 
 const MM_PER_RING_GAUGE = 25.4 / 64;
 const BAND_WIDTH_MM = 13;
-const BAND_STROKE_MM = 0.9;
+const BAND_STROKE_MM = 1.4;
 // With a thinner outline, the band of a small drawing looks like a gap.
 const MIN_BAND_STROKE_PT = 1.6;
 const SEAM_SPACING_MM = 22;

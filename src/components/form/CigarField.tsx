@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {
   findCigarOption,
   type CigarOption,
@@ -16,6 +16,9 @@ import {TextField} from './TextField';
 
 const RECENT_CIGAR_COUNT = 6;
 const SUGGESTION_COUNT = 4;
+const AVERAGE_CHARACTER_WIDTH = 8;
+// The page margins, the field's padding and a typical thumbnail.
+const RESERVED_WIDTH = 150;
 
 interface CigarValues {
   cigarName: string;
@@ -43,6 +46,10 @@ export function CigarField({
   });
   const linkedCigar = useRegisterCigar(linkedCigarId);
   const options = useCigarOptions();
+  const {width, fontScale} = useWindowDimensions();
+  const canFitThumbnail =
+    typedName.length * AVERAGE_CHARACTER_WIDTH * fontScale <
+    width - RESERVED_WIDTH;
   const [isSearching, setIsSearching] = useState(false);
   const isExactName = options.some(option => option.cigarName === typedName);
   const suggestions =
@@ -96,7 +103,8 @@ export function CigarField({
         onChangeText={applyTypedName}
         onEndEditing={() => setIsSearching(false)}
         suffix={
-          linkedCigar && (
+          linkedCigar &&
+          canFitThumbnail && (
             <View className="-ml-2 pr-4">
               <CigarThumbnail cigar={linkedCigar} />
             </View>

@@ -35,7 +35,7 @@ export function CigarSuggestions({
               <AppText variant="bodyMedium" numberOfLines={2}>
                 {option.cigarName}
               </AppText>
-              <AppText variant="caption" numberOfLines={1}>
+              <AppText variant="caption" numberOfLines={2}>
                 {joinDetails(
                   option.vitola,
                   option.isInDiary ? t('inDiary') : null,

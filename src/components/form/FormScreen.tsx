@@ -11,9 +11,9 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import {CARD_GAP} from '../../constants/theme';
+import {CARD_GAP, HEADER_GAP} from '../../constants/theme';
 import {useBottomMargin} from '../../hooks/app/useBottomMargin';
-import {BottomFade} from '../layout/BottomFade';
+import {EdgeFade} from '../layout/EdgeFade';
 import {StackHeader, type StackHeaderProps} from '../layout/StackHeader';
 
 // Leaves room for an error message under the focused field.
@@ -52,23 +52,26 @@ export function FormScreen({
   return (
     <View className="flex-1 bg-background">
       <StackHeader {...headerProps} />
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={footerHeight - keyboardOverlap + FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        style={{flex: 1}}>
-        <View
-          ref={contentRef}
-          collapsable={false}
-          className="gap-4 px-5 pb-6 pt-2">
-          <ScrollToFieldContext value={scrollToField}>
-            {children}
-          </ScrollToFieldContext>
-        </View>
-      </KeyboardAwareScrollView>
+      <View className="flex-1">
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={footerHeight - keyboardOverlap + FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          style={{flex: 1}}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            className="gap-4 px-5 pb-6 pt-2">
+            <ScrollToFieldContext value={scrollToField}>
+              {children}
+            </ScrollToFieldContext>
+          </View>
+        </KeyboardAwareScrollView>
+        <EdgeFade edge="top" height={HEADER_GAP} />
+      </View>
       <KeyboardStickyView offset={{opened: keyboardOverlap}}>
         <View>
-          <BottomFade height={CARD_GAP} />
+          <EdgeFade edge="bottom" height={CARD_GAP} />
         </View>
         <View
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

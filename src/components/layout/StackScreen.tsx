@@ -1,10 +1,10 @@
 import {useMemo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {CARD_GAP, PAGE_MARGIN} from '../../constants/theme';
+import {CARD_GAP, HEADER_GAP, PAGE_MARGIN} from '../../constants/theme';
 import {useBottomMargin} from '../../hooks/app/useBottomMargin';
 import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
-import {BottomFade} from './BottomFade';
+import {EdgeFade} from './EdgeFade';
 import {StackHeader, type StackHeaderProps} from './StackHeader';
 
 export interface StackScreenProps extends StackHeaderProps {
@@ -24,7 +24,11 @@ export function StackScreen({
   const bottomMargin = useBottomMargin();
   const paddingBottom = footer ? CARD_GAP : bottomMargin;
   const contentInsets = useMemo(
-    () => ({paddingTop: 8, paddingBottom, paddingHorizontal: PAGE_MARGIN}),
+    () => ({
+      paddingTop: HEADER_GAP,
+      paddingBottom,
+      paddingHorizontal: PAGE_MARGIN,
+    }),
     [paddingBottom],
   );
 
@@ -40,7 +44,8 @@ export function StackScreen({
           <ContentInsetsContext value={contentInsets}>
             {children}
           </ContentInsetsContext>
-          {footer && <BottomFade height={CARD_GAP} />}
+          {!header && <EdgeFade edge="top" height={HEADER_GAP} />}
+          {footer && <EdgeFade edge="bottom" height={CARD_GAP} />}
         </View>
         {footer && (
           <View

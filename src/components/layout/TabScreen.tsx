@@ -9,10 +9,11 @@ import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
 import {AppText} from '../AppText';
 import {BandLogo} from '../drawings/BandLogo';
 import {IconButton} from '../IconButton';
-import {BottomFade} from './BottomFade';
+import {EdgeFade} from './EdgeFade';
 import {ScreenStatusBar} from './ScreenStatusBar';
 
 const CONTENT_PADDING = 16;
+const FADE_HEIGHT = 24;
 
 interface TabScreenProps {
   /** Without a title, the header shows the logo. */
@@ -35,11 +36,11 @@ export function TabScreen({
   const {top} = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
   // How far the content scrolls behind the tab bar.
-  const tabBarOverlap = footer ? 0 : TAB_BAR_HEIGHT / 2;
+  const tabBarOverlap = footer ? 0 : TAB_BAR_HEIGHT / 4;
   const contentInsets = useMemo(
     () => ({
       paddingTop: CONTENT_PADDING,
-      paddingBottom: CONTENT_PADDING + tabBarOverlap,
+      paddingBottom: FADE_HEIGHT + tabBarOverlap,
       paddingHorizontal: PAGE_MARGIN,
     }),
     [tabBarOverlap],
@@ -74,7 +75,7 @@ export function TabScreen({
         <ContentInsetsContext value={contentInsets}>
           {children}
         </ContentInsetsContext>
-        <BottomFade height={contentInsets.paddingBottom} />
+        <EdgeFade edge="bottom" height={contentInsets.paddingBottom} />
       </View>
       {footer && <View className="px-5 pb-3">{footer}</View>}
     </View>

@@ -9,20 +9,16 @@ import {FLOATING_SHADOW} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 
-function renderToast({
-  type,
-  text1,
-  isVisible,
-}: ToastConfigParams<unknown>): ReactNode {
-  if (!isVisible) {
-    return null;
-  }
-  // The side margins leave the header's back and menu buttons uncovered.
+// Keeps a toast below the header's title and buttons.
+const HEADER_CLEARANCE = 76;
+
+function ToastCard({type, text1}: ToastConfigParams<unknown>): ReactNode {
+  const marginTop = useSafeAreaInsets().top + HEADER_CLEARANCE;
   return (
     <View
       role="status"
-      className="mx-[72px] min-h-touch flex-row items-center gap-2 rounded-card bg-primary px-4 py-2.5"
-      style={{boxShadow: FLOATING_SHADOW}}>
+      className="pointer-events-none mx-5 min-h-touch flex-row items-center gap-2 rounded-card border border-border bg-primary px-4 py-2.5"
+      style={{marginTop, boxShadow: FLOATING_SHADOW}}>
       <Icon
         name={type === 'error' ? 'warning' : 'checkCircle'}
         size={18}
@@ -36,10 +32,12 @@ function renderToast({
   );
 }
 
+function renderToast(params: ToastConfigParams<unknown>): ReactNode {
+  return params.isVisible && <ToastCard {...params} />;
+}
+
 const TOAST_CONFIG: ToastConfig = {success: renderToast, error: renderToast};
 
 export function ToastHost(): ReactNode {
-  return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 10} />
-  );
+  return <Toast config={TOAST_CONFIG} topOffset={0} />;
 }

@@ -24,7 +24,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-3 py-8">
+    <View className="grow items-center justify-center gap-3 py-4">
       {icon ? (
         <ThemeScope
           scheme="dark"
@@ -42,7 +42,7 @@ export function EmptyState({
       <AppText variant="title" role="heading" className="text-center">
         {title}
       </AppText>
-      <AppText color="textSecondary" className="max-w-full text-center">
+      <AppText color="textSecondary" className="max-w-[280px] text-center">
         {message}
       </AppText>
       {children && <View className="gap-3 self-stretch pt-3">{children}</View>}

@@ -66,8 +66,12 @@ function TastingList({tastings}: {tastings: Tasting[]}): ReactNode {
         <>
           {loadState.isOffline && <OfflineBanner content="records" />}
           <SearchField label={t('search')} query={query} onChange={setQuery} />
-          <EntryButtons />
-          {query === '' && <TastingDraftCards />}
+          {query === '' && (
+            <>
+              <EntryButtons />
+              <TastingDraftCards />
+            </>
+          )}
         </>
       }
       ListEmptyComponent={

@@ -44,7 +44,7 @@ function StatisticsCards({
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-[40%] grow">
+        <View className="grow-[3]">
           <HeroCard>
             <Figure
               label={t('total')}
@@ -52,7 +52,7 @@ function StatisticsCards({
             />
           </HeroCard>
         </View>
-        <Card className="min-w-[40%] grow justify-center">
+        <Card className="grow justify-center">
           <Figure
             label={t('averageRating')}
             value={formatAverageRating(statistics.averageRating)}

@@ -47,8 +47,8 @@ export function TodayScreen(): ReactNode {
           {t(`greeting.${dayPeriod}`, {name: getFirstName(member.displayName)})}
         </AppText>
         {loadState.isOffline && <OfflineBanner content="records" />}
-        <TastingDraftCards maxCount={1} />
         <NextGatheringCard {...gatherings} />
+        <TastingDraftCards maxCount={1} />
         <ReadyBoxesCard />
         <LastTastingCard />
         <CompactSeatCard onPress={() => navigation.navigate('Seat')} />

@@ -44,9 +44,11 @@ function MonthlyBars({months}: {months: MonthCount[]}): ReactNode {
         } as const;
         return (
           <G key={monthStart}>
-            <SvgText {...labelProps} y={BASELINE_Y - barHeight - LABEL_GAP}>
-              {String(count)}
-            </SvgText>
+            {count > 0 && (
+              <SvgText {...labelProps} y={BASELINE_Y - barHeight - LABEL_GAP}>
+                {String(count)}
+              </SvgText>
+            )}
             <Rect
               x={index * columnWidth + BAR_GAP / 2}
               y={BASELINE_Y - barHeight}

@@ -78,7 +78,7 @@ export function ScoreSlider({
           {SCORE_VALUES.map(value => (
             <View
               key={value}
-              className={`h-4 flex-1 rounded-md ${value <= score ? 'bg-primary' : 'bg-surface-muted'}`}
+              className={`h-4 flex-1 rounded-md ${value <= score ? 'bg-primary' : 'bg-border'}`}
             />
           ))}
         </View>

@@ -3,9 +3,9 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
+import {CaptionButton} from '../../../components/CaptionButton';
 import {Card} from '../../../components/Card';
 import {FormField} from '../../../components/form/FormField';
-import {IconButton} from '../../../components/IconButton';
 import {
   EMPTY_SCORES,
   hasAnyScore,
@@ -22,12 +22,12 @@ export function ScoresField(): ReactNode {
   return (
     <FormField error={fieldState.error?.message} focusRef={field.ref}>
       <Card className="pb-1 pt-1">
-        <View className="-mr-2.5 min-h-touch flex-row items-center justify-between">
-          <AppText variant="overline">{t('title')}</AppText>
+        <View className="min-h-touch flex-row gap-3 items-center justify-between">
+          <AppText variant="overline" className="shrink">
+            {t('title')}
+          </AppText>
           {hasAnyScore(field.value) && (
-            <IconButton
-              variant="plain"
-              icon="closeCircle"
+            <CaptionButton
               label={t('clear')}
               onPress={() => field.onChange(EMPTY_SCORES)}
             />

@@ -42,6 +42,8 @@ function CardText({
       variant={variant}
       allowFontScaling={false}
       numberOfLines={maxLineCount}
+      textBreakStrategy="balanced"
+      lineBreakStrategyIOS="push-out"
       className="self-stretch text-center"
       style={{
         fontSize: fontSize * scale,
@@ -90,14 +92,11 @@ export function ShareCard({
         backgroundColor: HERO_GRADIENT.end,
       }}>
       <View
-        className="absolute inset-x-0 items-center"
-        style={{top: 336 * scale}}>
-        <GuillochePattern size={420 * scale} />
-      </View>
-      <View
-        className="flex-1 justify-center border-border"
+        className="flex-1 border-border"
         style={{borderWidth: scale, padding: 16 * scale}}>
-        <View className="items-center" style={{gap: 12 * scale}}>
+        <View
+          className="grow items-center justify-center"
+          style={{gap: 12 * scale}}>
           <BandLogo width={66 * scale} />
           <CardText variant="display" scale={scale} {...content.name} />
           <RatingStars rating={content.rating} size={19 * scale} />
@@ -120,8 +119,14 @@ export function ShareCard({
             />
           ) : null}
         </View>
-        {/* Keeps short content above the pattern, and shrinks for long content. */}
-        <View className="shrink" style={{height: 84 * scale}} />
+        {/* Long content shrinks this view, which moves the pattern further off the card. */}
+        <View className="shrink" style={{height: 84 * scale}}>
+          <View
+            className="absolute inset-x-0 items-center"
+            style={{top: 6 * scale}}>
+            <GuillochePattern size={420 * scale} />
+          </View>
+        </View>
       </View>
     </ThemeScope>
   );

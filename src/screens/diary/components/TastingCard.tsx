@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {RatingStars} from '../../../components/RatingStars';
@@ -10,6 +10,8 @@ import type {Tasting} from '../../../models/tasting';
 import {FlavourBadges} from './FlavourBadges';
 
 const MAX_FLAVOUR_COUNT = 4;
+// Scaled with the text size, so that the stars move below a large title.
+const MIN_TITLE_WIDTH = 150;
 
 interface TastingCardProps {
   tasting: Tasting;
@@ -22,6 +24,7 @@ export function TastingCard({
   isTitledByDate = false,
 }: TastingCardProps): ReactNode {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const title = isTitledByDate
     ? formatDate(tasting.takenAt, 'dayMonthYear')
     : tasting.cigarName;
@@ -35,11 +38,15 @@ export function TastingCard({
       }
       className="gap-2">
       <View>
-        <View className="flex-row gap-3">
-          <AppText variant="heading" numberOfLines={3} className="flex-1">
+        <View className="flex-row flex-wrap gap-x-3">
+          <AppText
+            variant="heading"
+            numberOfLines={3}
+            className="shrink grow"
+            style={{flexBasis: MIN_TITLE_WIDTH * fontScale}}>
             {title}
           </AppText>
-          <View className="pt-1.5">
+          <View className="py-1.5">
             <RatingStars rating={tasting.rating} />
           </View>
         </View>

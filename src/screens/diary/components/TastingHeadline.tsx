@@ -18,6 +18,7 @@ export function TastingHeadline({tasting}: {tasting: Tasting}): ReactNode {
         <AppText variant="overline">
           {joinDetails(
             formatDate(tasting.takenAt, 'weekdayDateYear'),
+            formatDate(tasting.takenAt, 'time'),
             tasting.place,
           )}
         </AppText>
@@ -31,12 +32,7 @@ export function TastingHeadline({tasting}: {tasting: Tasting}): ReactNode {
           {tasting.cigarName}
         </AppText>
       </View>
-      <View className="flex-row items-center justify-between gap-3">
-        <RatingStars rating={tasting.rating} size={19} />
-        <AppText variant="caption">
-          {t('detail.time', {time: formatDate(tasting.takenAt, 'time')})}
-        </AppText>
-      </View>
+      <RatingStars rating={tasting.rating} size={19} />
       {tasting.line ? (
         <AppText variant="quotation">
           {t('quotation', {line: tasting.line})}

@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {ProgressBar} from '../../../components/ProgressBar';
 import type {FlavourCount} from '../../../domain/diary/statistics';
 import {formatFlavour} from '../diaryFormatting';
+
+// Scaled with the text size, so that the bar moves below a large label.
+const LABEL_WIDTH = 124;
 
 export function TopFlavoursCard({
   flavours,
@@ -13,6 +16,7 @@ export function TopFlavoursCard({
   flavours: FlavourCount[];
 }): ReactNode {
   const {t} = useTranslation('diary', {keyPrefix: 'statistics'});
+  const {fontScale} = useWindowDimensions();
   const maxCount = Math.max(...flavours.map(flavour => flavour.count));
   return (
     <Card className="gap-2.5">
@@ -23,16 +27,20 @@ export function TopFlavoursCard({
         <AppText color="textSecondary">{t('noFlavours')}</AppText>
       )}
       {flavours.map(({tag, count}) => (
-        <View key={tag} accessible className="flex-row items-center gap-2">
-          <AppText variant="bodyMedium" className="w-2/5 min-w-[124px]">
+        <View key={tag} accessible className="flex-row flex-wrap gap-x-2">
+          <AppText
+            variant="bodyMedium"
+            style={{minWidth: LABEL_WIDTH * fontScale}}>
             {formatFlavour(tag)}
           </AppText>
-          <View className="flex-1">
-            <ProgressBar fraction={count / maxCount} />
+          <View className="grow basis-28 flex-row items-center gap-2">
+            <View className="flex-1">
+              <ProgressBar fraction={count / maxCount} />
+            </View>
+            <AppText variant="caption" className="min-w-6 text-right">
+              {t('count', {count})}
+            </AppText>
           </View>
-          <AppText variant="caption" className="min-w-6 text-right">
-            {t('count', {count})}
-          </AppText>
         </View>
       ))}
     </Card>

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
+import {CaptionButton} from '../../../components/CaptionButton';
 import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/overlays/Sheet';
-import {CaptionButton} from './CaptionButton';
 
 /** Opens the credits for the register's data. */
 export function SourcesButton(): ReactNode {

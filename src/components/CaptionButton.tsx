@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
-import {AppText} from '../../../components/AppText';
+import {AppText} from './AppText';
 
-/** A minor action beside the result count. */
+/** A minor action beside an overline. */
 export function CaptionButton({
   label,
   onPress,
