@@ -35,7 +35,7 @@ test('diary and register before the first download', async ({page}) => {
   await openTab(page, 'Register');
   await captureScreen(page, 'register-loading');
   await goOffline(page);
-  await findText(page, /keep the register on this phone/).waitFor();
+  await findText(page, 'You are offline').waitFor();
   await captureScreen(page, 'register-no-cache');
   await openTab(page, 'Diary');
   await captureScreen(page, 'diary-no-cache');
