@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import {useSeatName} from '../hooks/session/useSeatName';
 import {useMember} from '../hooks/session/useSession';
 import {formatDate} from '../i18n/formatting';
 import {AppText} from './AppText';
@@ -25,12 +26,6 @@ function Medallion({
       </GuillochePattern>
     </View>
   );
-}
-
-function useSeatName(): string {
-  const {t} = useTranslation();
-  const {seatNumber} = useMember();
-  return seatNumber ? t('seat.number', {seatNumber}) : t('seat.unassigned');
 }
 
 export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {

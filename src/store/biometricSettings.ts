@@ -50,7 +50,7 @@ export async function enableBiometrics(
 ): Promise<void> {
   const {lockStore} = session;
   await gateways.biometrics.authenticate();
-  await lockStore.getState().writeSetting({isEnabled: true, isUploaded: false});
+  await lockStore.getState().setLockEnabled(true);
   await updateSavedCredentials(gateways, session, credentials);
   lockStore.setState({offerCredentials: null});
 }
@@ -61,16 +61,11 @@ export async function disableBiometrics(
 ): Promise<void> {
   lockStore.setState({offerCredentials: null});
   await removeCredentials(secureStorage);
-  await lockStore
-    .getState()
-    .writeSetting({isEnabled: false, isUploaded: false});
+  await lockStore.getState().setLockEnabled(false);
 }
 
 export async function uploadLockSetting(session: MemberSession): Promise<void> {
-  const {setting, writeSetting} = session.lockStore.getState();
+  const {setting, markSettingUploaded} = session.lockStore.getState();
   await updateMemberPreferences(session, {biometricLock: setting.isEnabled});
-  // A setting that changed during the request has its own upload.
-  if (session.lockStore.getState().setting === setting) {
-    await writeSetting({...setting, isUploaded: true});
-  }
+  await markSettingUploaded(setting);
 }

@@ -10,6 +10,7 @@ import {
   writeLockSetting,
   type LockSetting,
 } from '../services/lockSettingService';
+import {createSerialQueue} from '../services/serialQueue';
 import type {MemberStorage} from '../services/storage/MemberStorage';
 
 // React Native provides this global, but its type definitions omit it.
@@ -25,7 +26,9 @@ export interface LockState {
   isAppActive: boolean;
   /** The typed credentials, held in memory only while the lock is on offer. */
   offerCredentials: Credentials | null;
-  writeSetting: (setting: LockSetting) => Promise<void>;
+  setLockEnabled: (isEnabled: boolean) => Promise<void>;
+  /** Does nothing if `uploadedSetting` is no longer the current one. */
+  markSettingUploaded: (uploadedSetting: LockSetting) => Promise<void>;
   handleAppStateChange: (appState: AppStateStatus) => void;
   unlockApp: () => void;
 }
@@ -64,6 +67,7 @@ export async function openLockStore(
 ): Promise<LockStore> {
   const storedSetting = await readLockSetting(storage);
   const isLocked = isRestored && storedSetting.isEnabled;
+  const enqueueWrite = createSerialQueue();
   let backgroundStart: ClockReading | null = null;
 
   return createStore<LockState>((setState, getState) => ({
@@ -74,10 +78,21 @@ export async function openLockStore(
     isAppActive: false,
     offerCredentials: null,
 
-    async writeSetting(setting) {
-      await writeLockSetting(storage, setting);
-      setState({setting});
-    },
+    setLockEnabled: isEnabled =>
+      enqueueWrite(async () => {
+        const setting = {isEnabled, isUploaded: false};
+        await writeLockSetting(storage, setting);
+        setState({setting});
+      }),
+
+    markSettingUploaded: uploadedSetting =>
+      enqueueWrite(async () => {
+        if (getState().setting === uploadedSetting) {
+          const setting = {...uploadedSetting, isUploaded: true};
+          await writeLockSetting(storage, setting);
+          setState({setting});
+        }
+      }),
 
     handleAppStateChange(appState) {
       if (appState === 'background') {

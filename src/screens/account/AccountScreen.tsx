@@ -46,7 +46,7 @@ export function AccountScreen(): ReactNode {
         </RowGroup>
         <RowGroup>
           <ListRow
-            icon="info"
+            icon="shield"
             label={t('about.title')}
             description={t('about.summary')}
             onPress={() => navigate('About')}

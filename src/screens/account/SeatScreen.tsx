@@ -1,16 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {BandLogo} from '../../components/drawings/BandLogo';
 import {GuillochePattern} from '../../components/drawings/GuillochePattern';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {ThemeScope} from '../../components/ThemeScope';
+import {useSeatName} from '../../hooks/session/useSeatName';
 import {useMember} from '../../hooks/session/useSession';
 import {formatDate} from '../../i18n/formatting';
+import {NewThreadButton} from '../desk/components/NewThreadButton';
 
 function Emblem(): ReactNode {
   const {t} = useTranslation();
@@ -33,18 +33,16 @@ function Emblem(): ReactNode {
 /** The seat card at the size of the screen. Like the small card, it is dark in both colour schemes. */
 export function SeatScreen(): ReactNode {
   const {t} = useTranslation(['common', 'account']);
-  const {navigate} = useNavigation();
+  const seatName = useSeatName();
   const {seatNumber, displayName, memberSince} = useMember();
   return (
     <StackScreen
       title={t('seat.yourSeat')}
       footer={
         seatNumber ? null : (
-          <Button
-            variant="outlined"
-            icon="messages"
-            label={t('account:seat.askDesk')}
-            onPress={() => navigate('DeskThreadList')}
+          <NewThreadButton
+            label={t('account:seat.request')}
+            requestSubject={t('account:seat.requestSubject')}
           />
         )
       }>
@@ -60,9 +58,7 @@ export function SeatScreen(): ReactNode {
             <AppText
               variant={seatNumber ? 'numeral' : 'display'}
               className="text-center">
-              {seatNumber
-                ? t('seat.number', {seatNumber})
-                : t('seat.unassigned')}
+              {seatName}
             </AppText>
             <View className="my-3 h-px w-10 bg-primary" />
             <AppText variant="heading" className="max-w-full text-center">

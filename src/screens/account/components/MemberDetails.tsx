@@ -22,7 +22,9 @@ export function MemberDetails(): ReactNode {
       <ListRow
         icon="messages"
         label={t('requestChange')}
-        onPress={() => navigate('DeskThreadList')}
+        onPress={() =>
+          navigate('NewDeskThread', {requestSubject: t('requestSubject')})
+        }
       />
     </RowGroup>
   );

@@ -13,11 +13,7 @@ const findLockSwitch = () => screen.findByRole('switch', {name: /^Lock with/});
 
 async function renderWithLockOn(routeName, options = {}) {
   const app = await renderScreen(routeName, options);
-  await act(() =>
-    app.session.lockStore
-      .getState()
-      .writeSetting({isEnabled: true, isUploaded: true}),
-  );
+  await act(() => app.session.lockStore.getState().setLockEnabled(true));
   return app;
 }
 
@@ -98,6 +94,16 @@ describe('SeatScreen', () => {
     await renderScreen('Seat', {member: buildMember({seatNumber})});
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('starts a desk request for a member without a seat', async () => {
+    const app = await renderScreen('Seat', {
+      member: buildMember({seatNumber: null}),
+    });
+
+    await pressButton(app, 'Ask for a seat');
+
+    expect(screen.getByLabelText('Subject')).toHaveDisplayValue('My seat');
   });
 });
 
