@@ -1,15 +1,19 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Button} from '../../components/Button';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useMember} from '../../hooks/session/useSession';
 import {deskStatusSchema, type DeskStatus} from '../../models/deskThread';
+import type {ScreenProps} from '../../navigation/routes';
 import {InboxList} from './components/InboxList';
 
-export function DeskInboxScreen(): ReactNode {
+export function DeskInboxScreen({
+  navigation,
+}: ScreenProps<'DeskInbox'>): ReactNode {
   const {t} = useTranslation('desk');
   const member = useMember();
   const [status, setStatus] = useState<DeskStatus>('open');
@@ -21,8 +25,12 @@ export function DeskInboxScreen(): ReactNode {
           <EmptyState
             icon="lock"
             title={t('inbox.staffOnly.title')}
-            message={t('inbox.staffOnly.message')}
-          />
+            message={t('inbox.staffOnly.message')}>
+            <Button
+              label={t('inbox.staffOnly.action')}
+              onPress={() => navigation.replace('DeskThreadList')}
+            />
+          </EmptyState>
         </ScrollContent>
       </StackScreen>
     );
