@@ -16,14 +16,11 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {scrollToText} from '../support/diaryActions';
 import {test} from '../support/test';
 
 const LONG_NAME =
   'María de los Ángeles Fernández de Córdoba y Álvarez de Toledo Montgomery-Featherstonehaugh de la Santísima Trinidad Ruiz';
-
-function scrollToText(page, text) {
-  return findText(page, text).evaluate(element => element.scrollIntoView());
-}
 
 test('account screens', async ({page}) => {
   await openLockOffer(page, await createTestMember());
@@ -110,4 +107,7 @@ test('lock screens', async ({page}) => {
   await pressSheetButton(page, 'Sign out');
   await findText(page, 'Sign in with Face ID').waitFor();
   await captureScreen(page, 'sign-in-biometrics');
+  await pressButton(page, 'Sign in with Face ID');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-biometrics-failed');
 });

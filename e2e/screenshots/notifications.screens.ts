@@ -3,15 +3,14 @@ import {buildPrefsWithout} from '../../dev/testing/notificationBuilders';
 import {createTestMember} from '../../dev/testing/testMembers';
 import {findText, goOffline, openMenuRow, signIn} from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {scrollToText} from '../support/diaryActions';
 import {test} from '../support/test';
 
 /** Restarts the app, so that it reads the system settings again. */
 async function captureSettings(page: Page, name: string) {
   await page.reload();
   await openMenuRow(page, 'Account');
-  await findText(page, 'Notifications').evaluate(heading =>
-    heading.scrollIntoView(),
-  );
+  await scrollToText(page, 'Notifications');
   await captureScreen(page, name);
 }
 

@@ -1,3 +1,4 @@
+import {test as testWithWarnings} from '@playwright/test';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {
   findField,
@@ -14,10 +15,25 @@ test('sign-in screens', async ({page}) => {
   await captureScreen(page, 'sign-in');
   await pressButton(page, 'Sign in');
   await captureScreen(page, 'sign-in-invalid');
+  await submitCredentials(page, 'unknown.member');
+  await findText(page, 'Incorrect details').waitFor();
+  await captureScreen(page, 'sign-in-incorrect');
   await submitCredentials(page, SEED_LOGINS.suspended.username);
   await findText(page, /Account suspended/).waitFor();
   await captureScreen(page, 'sign-in-suspended');
   await submitCredentials(page, SEED_LOGINS.newMember.username);
   await findText(page, 'For adults only').waitFor();
   await captureScreen(page, 'sign-in-age');
+});
+
+testWithWarnings('a launch that cannot write the keychain', async ({page}) => {
+  // The preview's keychain is kept in localStorage.
+  await page.addInitScript(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('setItem failed');
+    };
+  });
+  await page.goto('/');
+  await findText(page, 'Could not open your records').waitFor();
+  await captureScreen(page, 'launch-failed');
 });

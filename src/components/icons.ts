@@ -54,6 +54,7 @@ import Sun1 from 'iconsax-react-native/dist/esm/Sun1';
 import Teacher from 'iconsax-react-native/dist/esm/Teacher';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import Trash from 'iconsax-react-native/dist/esm/Trash';
+import {FaceScanIcon} from './drawings/FaceScanIcon';
 
 export const ICONS = {
   add: Add,
@@ -79,6 +80,7 @@ export const ICONS = {
   export: DocumentDownload,
   eye: Eye,
   eyeSlash: EyeSlash,
+  faceScan: FaceScanIcon,
   filter: Setting4,
   fingerprint: FingerScan,
   flash: Flash,

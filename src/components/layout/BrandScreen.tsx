@@ -11,6 +11,7 @@ import {GuillochePattern} from '../drawings/GuillochePattern';
 import {ThemeScope} from '../ThemeScope';
 
 const COMPACT_HEIGHT = 740;
+const COMPACT_FONT_SCALE = 1.5;
 // Keeps the button under the last field above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
 
@@ -19,7 +20,8 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT || fontScale >= COMPACT_FONT_SCALE;
 
   return (
     <View className="flex-1" style={{backgroundColor: HERO_GRADIENT.end}}>

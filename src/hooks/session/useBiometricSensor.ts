@@ -8,7 +8,7 @@ interface SensorDescription {
   status: BiometricSensor['status'];
   /** The phone's own term, for use inside a sentence. */
   name: string;
-  icon: 'scan' | 'fingerprint';
+  icon: 'faceScan' | 'fingerprint';
 }
 
 /** Returns null until the phone has answered, and reads again on return from Settings. */
@@ -29,7 +29,7 @@ export function useBiometricSensor(): SensorDescription | null {
     sensor && {
       status: sensor.status,
       name: t(`sensorNames.${sensor.type}`),
-      icon: sensor.type === 'faceId' ? 'scan' : 'fingerprint',
+      icon: sensor.type === 'faceId' ? 'faceScan' : 'fingerprint',
     }
   );
 }

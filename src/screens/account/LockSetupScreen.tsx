@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {GuillochePattern} from '../../components/drawings/GuillochePattern';
 import {FormScreen} from '../../components/form/FormScreen';
+import {HeroCard} from '../../components/HeroCard';
 import {Icon} from '../../components/Icon';
 import {showToast} from '../../hooks/app/toasts';
 import {useGateways} from '../../hooks/app/useAppDependencies';
@@ -10,10 +11,8 @@ import {useBiometricSensor} from '../../hooks/session/useBiometricSensor';
 import {useMemberSession} from '../../hooks/session/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {enableBiometrics} from '../../store/biometricSettings';
-import {
-  AccountPasswordField,
-  usePasswordCheck,
-} from '../auth/components/passwordCheck';
+import {AccountPasswordField} from '../auth/components/AccountPasswordField';
+import {usePasswordCheck} from '../auth/usePasswordCheck';
 import {LockExplanation} from '../lock/components/LockExplanation';
 
 /** Turning the lock on also saves the password for biometric sign-in, so this screen asks for it. */
@@ -46,10 +45,14 @@ export function LockSetupScreen({
           isBusy={passwordCheck.isRunning}
         />
       }>
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-primary">
-        <Icon name={sensor.icon} size={30} color="onPrimary" />
-      </View>
-      <LockExplanation sensorName={sensor.name} />
+      <HeroCard
+        className="m-1 gap-3"
+        decoration={
+          <GuillochePattern size={240} className="absolute -right-24 -top-36" />
+        }>
+        <Icon name={sensor.icon} size={36} />
+        <LockExplanation sensorName={sensor.name} />
+      </HeroCard>
       <AccountPasswordField
         passwordCheck={passwordCheck}
         hint={t('setup.passwordHint', {name: sensor.name})}

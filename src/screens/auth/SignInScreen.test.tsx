@@ -44,6 +44,17 @@ describe('SignInScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says who resets a password after incorrect details', async () => {
+    const {user, backend} = await renderSignedOutApp();
+    backend.signInMember.mockRejectedValue(
+      new AppError('incorrectCredentials', 'refused'),
+    );
+
+    await submitCredentials(user);
+
+    expect(await screen.findByText(/The club can reset/)).toBeOnTheScreen();
+  });
+
   it('opens the application page', async () => {
     const {user, gateways} = await renderSignedOutApp();
 

@@ -9,17 +9,15 @@ import {PasswordField} from '../../components/form/PasswordField';
 import {TextField} from '../../components/form/TextField';
 import {BrandScreen} from '../../components/layout/BrandScreen';
 import {Notice} from '../../components/states/Notice';
-import {useAction} from '../../hooks/app/useAction';
 import {useAppDependencies} from '../../hooks/app/useAppDependencies';
+import {useOpenUrl} from '../../hooks/app/useOpenUrl';
 import {useHasSavedCredentials} from '../../hooks/session/useHasSavedCredentials';
-import {useSessionState} from '../../hooks/session/useSession';
+import {describeError} from '../../i18n/errorMessages';
+import {hasErrorCode} from '../../models/appError';
 import type {SignOutReason} from '../../store/memberSession';
-import {
-  describeAuthenticationError,
-  describeSignOut,
-} from './authenticationMessages';
 import {BiometricSignIn} from './components/BiometricSignIn';
-import {signInFormSchema, type SignInValues} from './signInForm';
+import {signInFormSchema} from './signInForm';
+import {useSignIn} from './useSignIn';
 
 export function SignInScreen({
   signOutReason,
@@ -27,37 +25,18 @@ export function SignInScreen({
   signOutReason: SignOutReason | null;
 }): ReactNode {
   const {t} = useTranslation('auth', {keyPrefix: 'signIn'});
-  const {config, gateways} = useAppDependencies();
-  const {signIn, signInWithBiometrics} = useSessionState();
-  const [lastAttempt, setLastAttempt] = useState<{notice: string | null}>();
-  const notice = lastAttempt
-    ? lastAttempt.notice
-    : describeSignOut(signOutReason);
+  const {config} = useAppDependencies();
+  const openUrl = useOpenUrl(t('applyFailed'));
+  const {passwordAction, biometricAction, isSigningIn, notice, formError} =
+    useSignIn(signOutReason);
+  const hasSavedCredentials = useHasSavedCredentials(isSigningIn);
   const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(signInFormSchema),
     defaultValues: {username: '', password: ''},
   });
-
-  function showFailure(error: unknown): void {
-    setLastAttempt({notice: describeAuthenticationError(error)});
-  }
-
-  const signInAction = useAction(({username, password}: SignInValues) => {
-    setLastAttempt({notice: null});
-    return signIn(username, password);
-  }, showFailure);
-  const biometricAction = useAction(() => {
-    setLastAttempt({notice: null});
-    return signInWithBiometrics();
-  }, showFailure);
-  const isSigningIn = signInAction.isRunning || biometricAction.isRunning;
-  const hasSavedCredentials = useHasSavedCredentials(isSigningIn);
-  const applyAction = useAction(() =>
-    gateways.links.openUrl(config.membershipApplicationUrl),
-  );
   const submitForm = handleSubmit(async values => {
     if (!isSigningIn) {
-      await signInAction.run(values);
+      await passwordAction.run(values);
     }
   });
 
@@ -69,11 +48,12 @@ export function SignInScreen({
         </AppText>
         <AppText variant="caption">{t('subtitle')}</AppText>
       </View>
+      {notice ? <Notice message={notice} /> : null}
       {hasSavedCredentials && (
         <BiometricSignIn
           onPress={biometricAction.run}
           isBusy={biometricAction.isRunning}
-          isDisabled={signInAction.isRunning}
+          isDisabled={passwordAction.isRunning}
         />
       )}
       <TextField
@@ -97,19 +77,27 @@ export function SignInScreen({
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      {notice ? <Notice message={notice} /> : null}
+      {formError !== undefined && (
+        <Notice message={describeError(formError)}>
+          {hasErrorCode(formError, 'incorrectCredentials') && (
+            <AppText variant="caption" className="-mt-2 pl-8">
+              {t('resetHint')}
+            </AppText>
+          )}
+        </Notice>
+      )}
       <View className="gap-1 pt-2">
         <Button
           label={t('submit')}
           onPress={submitForm}
-          isBusy={signInAction.isRunning}
+          isBusy={passwordAction.isRunning}
         />
         <Button
           variant="text"
           role="link"
           isCompact
           label={t('apply')}
-          onPress={applyAction.run}
+          onPress={() => openUrl(config.membershipApplicationUrl)}
         />
         <AppText variant="caption" className="text-center">
           {t('adultsOnly')}

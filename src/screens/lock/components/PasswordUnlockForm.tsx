@@ -3,10 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {useLockState} from '../../../hooks/session/useLock';
-import {
-  AccountPasswordField,
-  usePasswordCheck,
-} from '../../auth/components/passwordCheck';
+import {AccountPasswordField} from '../../auth/components/AccountPasswordField';
+import {usePasswordCheck} from '../../auth/usePasswordCheck';
 
 export function PasswordUnlockForm(): ReactNode {
   const {t} = useTranslation('lock', {keyPrefix: 'screen'});
