@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {adminFirestore} from '../../dev/backend/emulatorAdmin';
+import {adminAuth, adminFirestore} from '../../dev/backend/emulatorAdmin';
+import {EMULATOR_APP_CONFIG} from '../../dev/backend/emulatorSettings';
 import {updateServerMember} from '../../dev/backend/serverData';
 import {TEST_PASSWORD} from '../../dev/seed/logins';
 import {
@@ -13,6 +14,7 @@ import {
   verifyPassword,
 } from '../../src/services/authService';
 import {updateMemberPreferences} from '../../src/services/memberService';
+import {fetchTokenStatus} from '../../src/services/refreshTokenService';
 
 let memberId;
 let client;
@@ -65,5 +67,27 @@ describe('replacePassword', () => {
     await expect(
       signInMember(createSignedOutClient(), email, 'new-password'),
     ).resolves.toMatchObject({id: memberId});
+  });
+});
+
+describe('fetchTokenStatus', () => {
+  function fetchStatus() {
+    return fetchTokenStatus(
+      EMULATOR_APP_CONFIG,
+      client.auth.currentUser.refreshToken,
+    );
+  }
+
+  it('reports a deleted user', async () => {
+    await adminAuth.deleteUser(memberId);
+
+    expect(await fetchStatus()).toBe('userDeleted');
+  });
+
+  it('does not report a password reset as a deletion', async () => {
+    await adminAuth.updateUser(memberId, {password: 'reset-password'});
+    await adminAuth.revokeRefreshTokens(memberId);
+
+    expect(await fetchStatus()).not.toBe('userDeleted');
   });
 });
