@@ -10,11 +10,15 @@ export function SectionHeading({
   detail?: string;
 }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 pt-1.5">
-      <AppText variant="overline" role="heading" className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1.5">
+      <AppText variant="overline" role="heading" className="max-w-full">
         {title}
       </AppText>
-      {detail ? <AppText variant="caption">{detail}</AppText> : null}
+      {detail ? (
+        <AppText variant="caption" className="max-w-full">
+          {detail}
+        </AppText>
+      ) : null}
     </View>
   );
 }

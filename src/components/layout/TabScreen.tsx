@@ -3,7 +3,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {PAGE_MARGIN, TAB_BAR_HEIGHT} from '../../constants/theme';
+import {CARD_GAP, PAGE_MARGIN, TAB_BAR_HEIGHT} from '../../constants/theme';
 import {useBottomMargin} from '../../hooks/app/useBottomMargin';
 import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
 import {AppText} from '../AppText';
@@ -13,7 +13,7 @@ import {EdgeFade} from './EdgeFade';
 import {ScreenStatusBar} from './ScreenStatusBar';
 
 const CONTENT_PADDING = 16;
-const FADE_HEIGHT = 24;
+const TAB_BAR_FADE_HEIGHT = 40;
 
 interface TabScreenProps {
   /** Without a title, the header shows the logo. */
@@ -37,13 +37,14 @@ export function TabScreen({
   const bottomMargin = useBottomMargin();
   // How far the content scrolls behind the tab bar.
   const tabBarOverlap = footer ? 0 : TAB_BAR_HEIGHT / 4;
+  const fadeHeight = footer ? CARD_GAP : TAB_BAR_FADE_HEIGHT;
   const contentInsets = useMemo(
     () => ({
       paddingTop: CONTENT_PADDING,
-      paddingBottom: FADE_HEIGHT + tabBarOverlap,
+      paddingBottom: fadeHeight,
       paddingHorizontal: PAGE_MARGIN,
     }),
-    [tabBarOverlap],
+    [fadeHeight],
   );
 
   return (
@@ -75,9 +76,9 @@ export function TabScreen({
         <ContentInsetsContext value={contentInsets}>
           {children}
         </ContentInsetsContext>
-        <EdgeFade edge="bottom" height={contentInsets.paddingBottom} />
+        <EdgeFade edge="bottom" height={fadeHeight} />
       </View>
-      {footer && <View className="px-5 pb-3">{footer}</View>}
+      {footer && <View className="px-5 pb-2.5">{footer}</View>}
     </View>
   );
 }

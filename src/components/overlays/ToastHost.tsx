@@ -10,14 +10,14 @@ import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 
 // Keeps a toast below the header's title and buttons.
-const HEADER_CLEARANCE = 76;
+const HEADER_CLEARANCE = 80;
 
 function ToastCard({type, text1}: ToastConfigParams<unknown>): ReactNode {
   const marginTop = useSafeAreaInsets().top + HEADER_CLEARANCE;
   return (
     <View
       role="status"
-      className="pointer-events-none mx-5 min-h-touch flex-row items-center gap-2 rounded-card border border-border bg-primary px-4 py-2.5"
+      className="pointer-events-none mx-5 min-h-control flex-row items-center gap-2 self-stretch rounded-card border border-border bg-primary px-4 py-2.5"
       style={{marginTop, boxShadow: FLOATING_SHADOW}}>
       <Icon
         name={type === 'error' ? 'warning' : 'checkCircle'}

@@ -103,15 +103,16 @@ function RegisterList({loadState}: {loadState: LoadState}): ReactNode {
                 className="grow">
                 {t('resultCount', {count: matches.length})}
               </AppText>
-              {hasSelectedFilters(filters) && (
+              {hasSelectedFilters(filters) ? (
                 <CaptionButton
                   label={t('filters.clear')}
                   onPress={() =>
                     setFilters({...EMPTY_FILTERS, query: filters.query})
                   }
                 />
+              ) : (
+                <SourcesButton />
               )}
-              <SourcesButton />
             </View>
           </View>
         </View>
