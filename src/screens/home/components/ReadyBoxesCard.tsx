@@ -10,8 +10,8 @@ import {findBoxingDay, listReadyItems} from '../../../domain/humidor/ageing';
 import type {InventoryItem} from '../../../domain/humidor/stock';
 import {getCigarProfile} from '../../../domain/pairings/cigarProfile';
 import type {Vitola} from '../../../domain/vitolas';
-import {useCardContentWidth} from '../../../hooks/app/useCardContentWidth';
 import {useToday} from '../../../hooks/app/useClock';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {useInventory} from '../../../hooks/humidor/useInventory';
 import {useProfileIndex} from '../../../hooks/pairings/useProfileIndex';
 import {joinDetails} from '../../../i18n/formatting';
@@ -20,8 +20,7 @@ import {formatTimeSpan} from '../../humidor/humidorText';
 import {NoReadyBoxesCard} from './NoReadyBoxesCard';
 
 const MAX_LISTED_BOX_COUNT = 3;
-// The scale of the drawings: the card's width represents this length.
-const CARD_WIDTH_MM = 700;
+const POINTS_PER_MM = 0.46;
 
 interface ReadyBoxRowProps {
   item: InventoryItem;
@@ -32,7 +31,7 @@ function ReadyBoxRow({item, vitola}: ReadyBoxRowProps): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'readyCard'});
   const navigation = useNavigation();
   const today = useToday();
-  const pointsPerMm = useCardContentWidth() / CARD_WIDTH_MM;
+  const isNarrow = useIsNarrowWindow();
   const {box, stock} = item;
   const ageingStart = findBoxingDay(box) ?? box.purchasedOn;
   const ageText =
@@ -52,8 +51,8 @@ function ReadyBoxRow({item, vitola}: ReadyBoxRowProps): ReactNode {
           {joinDetails(ageText, t('stock', {count: stock}))}
         </AppText>
       </View>
-      {vitola && (
-        <VitolaIllustration vitola={vitola} pointsPerMm={pointsPerMm} />
+      {vitola && !isNarrow && (
+        <VitolaIllustration vitola={vitola} pointsPerMm={POINTS_PER_MM} />
       )}
     </Pressable>
   );
