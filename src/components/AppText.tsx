@@ -15,7 +15,7 @@ function getMaxFontScale(fontSize: number): number {
   return fontSize >= TEXT_STYLES.heading.fontSize ? 1.7 : 2;
 }
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: keyof ThemeColors;
 }

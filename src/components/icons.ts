@@ -50,7 +50,6 @@ import Send2 from 'iconsax-react-native/dist/esm/Send2';
 import Setting4 from 'iconsax-react-native/dist/esm/Setting4';
 import ShieldTick from 'iconsax-react-native/dist/esm/ShieldTick';
 import Sms from 'iconsax-react-native/dist/esm/Sms';
-import Sun1 from 'iconsax-react-native/dist/esm/Sun1';
 import Teacher from 'iconsax-react-native/dist/esm/Teacher';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import Trash from 'iconsax-react-native/dist/esm/Trash';
@@ -109,7 +108,6 @@ export const ICONS = {
   signOut: Logout,
   sync: Refresh2,
   teacher: Teacher,
-  temperature: Sun1,
   trash: Trash,
   undo: RotateLeft,
   warning: Danger,

@@ -7,7 +7,7 @@ import {ContentInsetsContext} from '../../hooks/app/useContentInsets';
 import {EdgeFade} from './EdgeFade';
 import {StackHeader, type StackHeaderProps} from './StackHeader';
 
-export interface StackScreenProps extends StackHeaderProps {
+interface StackScreenProps extends StackHeaderProps {
   /** Replaces the standard header. */
   header?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */

@@ -4,7 +4,7 @@ import type {IconName} from '../icons';
 import {ListRow} from '../ListRow';
 import {Sheet} from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -3,7 +3,7 @@ import type {RegisterCigar} from '../../models/registerCigar';
 import type {Tasting} from '../../models/tasting';
 import {buildCigarNameKey, getCigarFullName} from '../register/cigarNames';
 
-export interface CigarGroup {
+interface CigarGroup {
   cigarName: string;
   registerCigarId: string | null;
   tastings: Tasting[];

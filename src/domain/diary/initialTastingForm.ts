@@ -16,7 +16,7 @@ export interface TastingFormRequest {
   shouldIgnoreDrafts?: boolean;
 }
 
-export interface TastingFormSources {
+interface TastingFormSources {
   /** Newest first. */
   drafts: TastingDraft[];
   tastings: Tasting[];

@@ -1,7 +1,7 @@
 import {createContext, useCallback} from 'react';
 import {useRequiredContext} from './useRequiredContext';
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
@@ -18,9 +18,7 @@ export type Choice = 'confirm' | 'alternative' | 'cancel';
 
 export type RequestChoice = (request: ChoiceRequest) => Promise<Choice>;
 
-export type RequestConfirmation = (
-  request: ConfirmationRequest,
-) => Promise<boolean>;
+type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
 
 export const ConfirmationContext = createContext<RequestChoice | null>(null);
 

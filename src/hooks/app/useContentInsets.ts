@@ -1,7 +1,7 @@
 import {createContext} from 'react';
 import {useRequiredContext} from './useRequiredContext';
 
-export interface ContentInsets {
+interface ContentInsets {
   paddingTop: number;
   paddingBottom: number;
   paddingHorizontal: number;
