@@ -19,18 +19,22 @@ export function HumidorTotalsCard({
   const totals = calculateHumidorTotals(inventory, useToday());
   return (
     <HeroCard
-      className="flex-row flex-wrap gap-y-2"
       decoration={
         <View className="absolute inset-y-0 -right-28 justify-center">
           <GuillochePattern size={250} />
         </View>
       }>
-      {TOTAL_NAMES.map(name => (
-        <View key={name} accessible className="min-w-[31%] pr-3">
-          <AppText variant="display">{totals[name]}</AppText>
-          <AppText variant="overline">{t(name, {count: totals[name]})}</AppText>
-        </View>
-      ))}
+      {/* Yoga resolves a percentage minimum against the row's parent, so the row has no padding. */}
+      <View className="flex-row flex-wrap gap-y-2">
+        {TOTAL_NAMES.map(name => (
+          <View key={name} accessible className="min-w-[31%] pr-3">
+            <AppText variant="display">{totals[name]}</AppText>
+            <AppText variant="overline">
+              {t(name, {count: totals[name]})}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </HeroCard>
   );
 }

@@ -8,7 +8,7 @@ import type {Box} from '../../../models/box';
 
 function Detail({label, value}: {label: string; value: string}): ReactNode {
   return (
-    <View accessible className="min-w-[50%] pr-3">
+    <View accessible className="min-w-[49%] pr-3">
       <AppText variant="overline">{label}</AppText>
       <AppText variant="bodyMedium">{value}</AppText>
     </View>
@@ -19,24 +19,26 @@ export function PurchaseCard({box}: {box: Box}): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'detail'});
   const {purchasedOn, readyOn, price, quantity} = box;
   return (
-    <Card className="flex-row flex-wrap gap-y-3">
-      <Detail
-        label={t('purchased')}
-        value={formatDate(purchasedOn, 'dayMonthYear')}
-      />
-      <Detail
-        label={t('readyOn')}
-        value={formatDate(readyOn, 'dayMonthYear')}
-      />
-      {price !== null && (
-        <>
-          <Detail label={t('price')} value={t('amount', {amount: price})} />
-          <Detail
-            label={t('unitPrice')}
-            value={t('amount', {amount: price / quantity})}
-          />
-        </>
-      )}
+    <Card>
+      <View className="flex-row flex-wrap gap-y-3">
+        <Detail
+          label={t('purchased')}
+          value={formatDate(purchasedOn, 'dayMonthYear')}
+        />
+        <Detail
+          label={t('readyOn')}
+          value={formatDate(readyOn, 'dayMonthYear')}
+        />
+        {price !== null && (
+          <>
+            <Detail label={t('price')} value={t('amount', {amount: price})} />
+            <Detail
+              label={t('unitPrice')}
+              value={t('amount', {amount: price / quantity})}
+            />
+          </>
+        )}
+      </View>
     </Card>
   );
 }
