@@ -110,6 +110,7 @@ test('long names and a recount, offline', async ({page}) => {
   await findField(page, 'Location').waitFor();
   await captureScreen(page, 'box-edit');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await openBox(page, /^Edición/);
   await captureScreen(page, 'box-long-name');
   await pressButton(page, 'Back');

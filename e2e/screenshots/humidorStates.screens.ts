@@ -1,6 +1,5 @@
 // A failed sync logs a warning, so these tests do not use the fixture that fails on one.
 import {test} from '@playwright/test';
-import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 import {writeServerRecords} from '../../dev/backend/serverData';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {buildReading} from '../../dev/testing/builders';
@@ -15,9 +14,8 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
 import {createMemberWithRecords, openBox} from '../support/humidorActions';
-
-const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
 
 test('empty humidor', async ({page}) => {
   await signIn(page, SEED_LOGINS.newMember);
@@ -33,7 +31,7 @@ test('empty humidor', async ({page}) => {
 });
 
 test('humidor before the first sync', async ({page}) => {
-  await page.route(FIRESTORE_URL_PATTERN, () => {});
+  await blockFirestore(page);
   await signIn(page, SEED_LOGINS.newMember);
   await openTab(page, 'Humidor');
   await captureScreen(page, 'humidor-loading');
@@ -43,11 +41,7 @@ test('humidor before the first sync', async ({page}) => {
 
 test('humidor after a failed first sync', async ({page}) => {
   // The rules deny an unlisted collection.
-  await page.route(FIRESTORE_URL_PATTERN, route =>
-    route.continue({
-      postData: route.request().postData()?.replace('boxes', 'unlisted'),
-    }),
-  );
+  await redirectQueries(page, /boxes/g, 'unlisted');
   await signIn(page, SEED_LOGINS.newMember);
   await openTab(page, 'Humidor');
   await findText(page, 'Could not load your humidor').waitFor();

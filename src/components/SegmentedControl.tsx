@@ -17,6 +17,9 @@ export function SegmentedControl<T extends string | number>({
   onChange,
   isDisabled = false,
 }: SegmentedControlProps<T>): ReactNode {
+  // With no selection, plain labels would not look pressable.
+  const unselectedClasses =
+    value === null ? 'border border-primary bg-surface' : 'bg-surface-muted';
   return (
     <View
       role="radiogroup"
@@ -34,7 +37,7 @@ export function SegmentedControl<T extends string | number>({
             onPress={() => onChange(option.value)}
             className={`min-h-touch p-1 active:opacity-70 ${options.length > 2 ? 'flex-auto' : 'flex-1'}`}>
             <View
-              className={`grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}>
+              className={`grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-primary' : unselectedClasses}`}>
               <AppText
                 variant="captionMedium"
                 maxFontSizeMultiplier={1.5}

@@ -10,7 +10,7 @@ export interface CalendarItem {
 }
 
 // date-fns' startOfSecond uses local time, so it shifts an instant in the hour that a clock change repeats.
-function dropMilliseconds(instant: number): number {
+function removeMilliseconds(instant: number): number {
   return instant - (instant % millisecondsInSecond);
 }
 
@@ -21,8 +21,8 @@ export function buildCalendarItems(
 ): CalendarItem[] {
   function buildItem(item: AgendaItem, eventTitle: string): CalendarItem {
     // Calendars drop milliseconds, and iOS refuses an event that ends before it starts.
-    const startsAt = dropMilliseconds(item.startsAt);
-    const endsAt = Math.max(startsAt, dropMilliseconds(item.endsAt));
+    const startsAt = removeMilliseconds(item.startsAt);
+    const endsAt = Math.max(startsAt, removeMilliseconds(item.endsAt));
     const location = gathering.venue;
     return {
       id: item.id,

@@ -43,7 +43,7 @@ export function useAddToCalendar(gathering: Gathering): Action {
       ),
     ];
     showToast(
-      sentences.join(' '),
+      sentences.join('\n'),
       failedTitles.length > 0 ? 'error' : 'success',
     );
   }

@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {
   buildCoffeeRequest,
   suggestCigars,
   type PairingCriteria,
 } from '../../domain/pairings/suggestions';
 import {useToday} from '../../hooks/app/useClock';
+import {useIsOnline} from '../../hooks/app/useIsOnline';
 import {useInventory} from '../../hooks/humidor/useInventory';
 import {useCoffeePairings} from '../../hooks/pairings/useCoffeePairings';
 import {useProfileIndex} from '../../hooks/pairings/useProfileIndex';
@@ -30,6 +32,7 @@ const DEFAULT_CRITERIA: PairingCriteria = {
 export function PairingsScreen(): ReactNode {
   const {t} = useTranslation('pairings');
   const today = useToday();
+  const isOnline = useIsOnline();
   const inventory = useInventory();
   const profileIndex = useProfileIndex();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
@@ -66,6 +69,7 @@ export function PairingsScreen(): ReactNode {
         />
       }>
       <ScrollContent onRefresh={() => coffeeQuery.refetch()}>
+        {!isOnline && <OfflineBanner />}
         <CriteriaSummary
           criteria={criteria}
           onPress={() => setIsSheetOpen(true)}
@@ -79,7 +83,7 @@ export function PairingsScreen(): ReactNode {
             </CardComponent>
           );
         })}
-        {coffeeQuery.isLoadingError && (
+        {isOnline && coffeeQuery.isLoadingError && (
           <Button
             variant="text"
             label={t('coffee.retry')}

@@ -6,21 +6,26 @@ import {Card} from '../../../components/Card';
 import {buildChartSeries} from '../../../domain/conditions/chartSeries';
 import type {ReadingHistory} from '../../../domain/conditions/readingHistory';
 import {SAFE_RANGES, type Metric} from '../../../domain/conditions/safeRanges';
+import {useToday} from '../../../hooks/app/useClock';
+import {formatRelativeDay, joinDetails} from '../../../i18n/formatting';
+import type {Reading} from '../../../models/reading';
 import {LineChart} from './LineChart';
 import {RangeBadge} from './RangeBadge';
 
 interface MetricCardProps {
   metric: Metric;
   history: ReadingHistory;
-  latestValue: number;
+  latestReading: Reading;
 }
 
 export function MetricCard({
   metric,
   history,
-  latestValue,
+  latestReading,
 }: MetricCardProps): ReactNode {
   const {t} = useTranslation('conditions');
+  const today = useToday();
+  const latestValue = latestReading[metric];
   const series = useMemo(
     () => buildChartSeries(history.readings, metric),
     [history, metric],
@@ -34,8 +39,10 @@ export function MetricCard({
       <View
         accessible
         className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View>
-          <AppText variant="overline">{name}</AppText>
+        <View className="max-w-full">
+          <AppText variant="overline">
+            {joinDetails(name, formatRelativeDay(latestReading.at, today))}
+          </AppText>
           <View className="flex-row items-baseline gap-1">
             <AppText variant="display">
               {t('value', {value: latestValue})}

@@ -54,7 +54,7 @@ export function ReadingList({readings}: {readings: Reading[]}): ReactNode {
                 key={metric}
                 metric={metric}
                 history={history}
-                latestValue={latestReading[metric]}
+                latestReading={latestReading}
               />
             ))}
         </>

@@ -1,0 +1,22 @@
+import type {Page} from '@playwright/test';
+import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
+
+const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
+
+/** Leaves the page's Firestore requests unanswered. Sign-in still works. */
+export async function blockFirestore(page: Page) {
+  await page.route(FIRESTORE_URL_PATTERN, () => {});
+}
+
+/** Makes the page's queries of the collections that match `pattern` read `collection` instead. */
+export async function redirectQueries(
+  page: Page,
+  pattern: RegExp,
+  collection: string,
+) {
+  await page.route(FIRESTORE_URL_PATTERN, route =>
+    route.continue({
+      postData: route.request().postData()?.replace(pattern, collection),
+    }),
+  );
+}
