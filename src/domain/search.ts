@@ -23,9 +23,13 @@ export function normalizeSearchText(text: string): string {
 // A search compares one query with every record, so the last split is reused.
 let lastQuery = {text: '', words: ['']};
 
+/** Returns the words longest first, because a long word excludes the most records. */
 function splitQuery(normalizedQuery: string): string[] {
   if (normalizedQuery !== lastQuery.text) {
-    lastQuery = {text: normalizedQuery, words: normalizedQuery.split(' ')};
+    const words = normalizedQuery
+      .split(' ')
+      .sort((first, second) => second.length - first.length);
+    lastQuery = {text: normalizedQuery, words};
   }
   return lastQuery.words;
 }
@@ -63,7 +67,7 @@ function countLeadingWords(
   normalizedName: string,
   normalizedQuery: string,
 ): number {
-  const words = splitQuery(normalizedQuery);
+  const words = normalizedQuery.split(' ');
   return words.filter((_word, index) =>
     normalizedName.startsWith(words.slice(0, index + 1).join(' ')),
   ).length;

@@ -21,6 +21,11 @@ const getSearchText = memoizeByIdentity(
     ),
 );
 
+// One array per list saves a cache lookup per tasting on each keystroke.
+const listSearchTexts = memoizeByIdentity((tastings: Tasting[]) =>
+  tastings.map(getSearchText),
+);
+
 /** Small enough for one call of indexTastings to fit in a frame. */
 export const INDEX_BATCH_SIZE = 100;
 
@@ -35,11 +40,13 @@ export function sortTastingsNewestFirst(tastings: Tasting[]): Tasting[] {
 
 export function searchTastings(tastings: Tasting[], query: string): Tasting[] {
   const normalizedQuery = normalizeSearchText(query);
-  return normalizedQuery === ''
-    ? tastings
-    : tastings.filter(tasting =>
-        matchesSearch(getSearchText(tasting), normalizedQuery),
-      );
+  if (normalizedQuery === '') {
+    return tastings;
+  }
+  const searchTexts = listSearchTexts(tastings);
+  return tastings.filter((_tasting, index) =>
+    matchesSearch(searchTexts[index] ?? '', normalizedQuery),
+  );
 }
 
 /** Inserts a heading before each local month. `tastings` must be sorted newest first. */
