@@ -1,4 +1,4 @@
-import {expect} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {createTestMember} from '../dev/testing/testMembers';
 import {
   findField,
@@ -48,20 +48,49 @@ test('completing a lesson changes the percentages', async ({page}) => {
   await expect(page.getByRole('button', {name: 'The leaf 25%'})).toBeVisible();
 });
 
-for (const {menuRow, title, bodyText} of [
+/** The preview keeps each AsyncStorage database in IndexedDB. */
+function isKeyStored(page: Page, storageKey: string) {
+  return page.evaluate(async key => {
+    const getResult = request =>
+      new Promise(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    for (const {name} of await indexedDB.databases()) {
+      const database = await getResult(indexedDB.open(name));
+      const [storeName] = database.objectStoreNames;
+      const keyCount = await getResult(
+        database.transaction(storeName).objectStore(storeName).count(key),
+      );
+      database.close();
+      if (keyCount > 0) {
+        return true;
+      }
+    }
+    return false;
+  }, storageKey);
+}
+
+for (const {menuRow, cacheKey, title, bodyText} of [
   {
     menuRow: 'Letters',
+    cacheKey: 'cache/letters',
     title: 'On leaving a box alone',
     bodyText: 'At the table',
   },
-  {menuRow: 'Academy', title: 'Shapes and sizes', bodyText: 'Robustos'},
+  {
+    menuRow: 'Academy',
+    cacheKey: 'cache/lessons',
+    title: 'Shapes and sizes',
+    bodyText: 'Robustos',
+  },
 ]) {
   test(`"${title}" in ${menuRow} opens from the cache after an offline restart`, async ({
     page,
   }) => {
     await signIn(page, await createTestMember());
     await openMenuRow(page, menuRow);
-    await findText(page, title).waitFor();
+    // A live list is shown before its cache has been written.
+    await expect.poll(() => isKeyStored(page, cacheKey)).toBe(true);
     await goOffline(page);
     await page.reload();
 
