@@ -35,12 +35,13 @@ async function registerInstallation(installationId = 'phone') {
   };
 }
 
-function writeMessage(title) {
+function writeMessage(title, createdAt?) {
   return writeServerMessage(
     buildPushMessage({
       memberId: member.id,
       event: {type: 'letterIssued', letterId: title, title},
     }),
+    createdAt,
   );
 }
 
@@ -60,6 +61,17 @@ describe('firestorePushGateway', () => {
     await fetchMessages();
 
     expect(deliveredTitles).toEqual(['first', 'second']);
+  });
+
+  it('delivers a message that commits after a newer one was fetched', async () => {
+    const {fetchMessages, deliveredTitles} = await registerInstallation();
+    await writeMessage('newer');
+    await fetchMessages();
+    await writeMessage('older', new Date(Date.now() - 60_000));
+
+    await fetchMessages();
+
+    expect(deliveredTitles).toEqual(['newer', 'older']);
   });
 
   it('delivers a message once when two fetches overlap', async () => {

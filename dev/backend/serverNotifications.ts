@@ -4,11 +4,14 @@ import {adminFirestore} from './emulatorAdmin';
 import {writeServerDocuments} from './serverData';
 
 /** Writes `message` as a function would. */
-export function writeServerMessage(message: PushMessage): Promise<void> {
+export function writeServerMessage(
+  message: PushMessage,
+  createdAt: Date | FieldValue = FieldValue.serverTimestamp(),
+): Promise<void> {
   return writeServerDocuments('notifications', [
     {
       ...message,
-      createdAt: FieldValue.serverTimestamp(),
+      createdAt,
       expiresAt: new Date(message.expiresAt),
     },
   ]);

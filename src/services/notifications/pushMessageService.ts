@@ -1,30 +1,19 @@
 import {
   collection,
   getDocsFromServer,
-  limit,
   onSnapshot,
   orderBy,
   query,
-  Timestamp,
   where,
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import type * as z from 'zod';
-import {timestampSchema} from '../../models/fields';
 import {pushMessageSchema, type PushMessage} from '../../models/notification';
 import {logWarning} from '../logger';
 import {parseDocuments} from '../parseDocuments';
 import {waitForResponse} from '../request';
 
 const MESSAGE_SOURCE = {collection: 'notifications', schema: pushMessageSchema};
-// After a long time offline, only the newest messages are delivered.
-const MAX_MESSAGES_PER_FETCH = 20;
-
-/** The `createdAt` of the newest message that an installation has fetched. */
-export type MessageCursor = z.infer<typeof timestampSchema>;
-
-export const INITIAL_CURSOR: MessageCursor = {seconds: 0, nanoseconds: 0};
 
 function buildNewestFirstQuery(firestore: Firestore, memberId: string): Query {
   return query(
@@ -34,42 +23,28 @@ function buildNewestFirstQuery(firestore: Firestore, memberId: string): Query {
   );
 }
 
-/** Returns the messages after `cursor`, oldest first, and the cursor that follows them. */
-export async function fetchMessagesAfter(
+/** Returns all of the member's messages, oldest first. The TTL policy keeps them few. */
+export async function fetchAllMessages(
   firestore: Firestore,
   memberId: string,
-  cursor: MessageCursor,
-): Promise<{messages: PushMessage[]; nextCursor: MessageCursor}> {
+): Promise<PushMessage[]> {
   const {docs} = await waitForResponse(
-    getDocsFromServer(
-      query(
-        buildNewestFirstQuery(firestore, memberId),
-        where(
-          'createdAt',
-          '>',
-          new Timestamp(cursor.seconds, cursor.nanoseconds),
-        ),
-        limit(MAX_MESSAGES_PER_FETCH),
-      ),
-    ),
+    getDocsFromServer(buildNewestFirstQuery(firestore, memberId)),
   );
-  return {
-    messages: parseDocuments(
-      MESSAGE_SOURCE,
-      docs.map(document => ({...document.data(), id: document.id})),
-    ).reverse(),
-    nextCursor: timestampSchema.parse(docs[0]?.get('createdAt') ?? cursor),
-  };
+  return parseDocuments(
+    MESSAGE_SOURCE,
+    docs.map(document => ({...document.data(), id: document.id})),
+  ).reverse();
 }
 
 /** Calls `onChange` on connecting, on reconnecting and for each new message. */
-export function watchNewestMessage(
+export function watchMessageChanges(
   firestore: Firestore,
   memberId: string,
   onChange: () => void,
 ): () => void {
   return onSnapshot(
-    query(buildNewestFirstQuery(firestore, memberId), limit(1)),
+    buildNewestFirstQuery(firestore, memberId),
     {includeMetadataChanges: true},
     snapshot => {
       if (!snapshot.metadata.fromCache) {
