@@ -1,6 +1,5 @@
 // These states log warnings by design, so the tests do not use the fixture that fails on one.
 import {test, type Page} from '@playwright/test';
-import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 import {createTestMember} from '../../dev/testing/testMembers';
 import {
   findText,
@@ -10,8 +9,9 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
 
-const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
+const CLUB_COLLECTIONS = /lounges|lessons|letters|deskThreads/g;
 const MENU_ROWS = {
   lounges: 'Places',
   academy: 'Academy',
@@ -19,18 +19,6 @@ const MENU_ROWS = {
   desk: 'Club desk',
   'desk-inbox': 'Desk Inbox',
 };
-
-/** Makes the page's queries of club content read `collection` instead. */
-async function redirectQueries(page: Page, collection: string) {
-  await page.route(FIRESTORE_URL_PATTERN, route =>
-    route.continue({
-      postData: route
-        .request()
-        .postData()
-        ?.replace(/lounges|lessons|letters|deskThreads/g, collection),
-    }),
-  );
-}
 
 async function captureEachScreen(page: Page, stateName: string, title: RegExp) {
   await pressButton(page, 'Open menu');
@@ -44,7 +32,7 @@ async function captureEachScreen(page: Page, stateName: string, title: RegExp) {
 
 test('club screens with no content', async ({page}) => {
   // No module is a valid lounge, lesson, letter or thread, so each list is empty.
-  await redirectQueries(page, 'academyModules');
+  await redirectQueries(page, CLUB_COLLECTIONS, 'academyModules');
   await signIn(page, await createTestMember({role: 'staff'}));
   await captureEachScreen(
     page,
@@ -54,13 +42,13 @@ test('club screens with no content', async ({page}) => {
 });
 
 test('club screens that cannot load', async ({page}) => {
-  await redirectQueries(page, 'unlisted');
+  await redirectQueries(page, CLUB_COLLECTIONS, 'unlisted');
   await signIn(page, await createTestMember({role: 'staff'}));
   await captureEachScreen(page, 'error', /^Could not load/);
 });
 
 test('club screens with no cache', async ({page}) => {
-  await page.route(FIRESTORE_URL_PATTERN, () => {});
+  await blockFirestore(page);
   await signIn(page, await createTestMember({role: 'staff'}));
   for (const [screenName, label] of Object.entries(MENU_ROWS)) {
     await page.reload();

@@ -1,7 +1,6 @@
 // A failed query logs a warning, so these tests do not use the fixture that fails on one.
 import {test} from '@playwright/test';
 import {range} from 'es-toolkit/math';
-import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 import {writeServerRecords} from '../../dev/backend/serverData';
 import {buildTasting} from '../../dev/testing/builders';
 import {
@@ -13,12 +12,11 @@ import {
   pressButton,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
+import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
 import {openTestDiary} from '../support/diaryActions';
 
-const FIRESTORE_URL_PATTERN = new RegExp(`:${EMULATOR_PORTS.firestore}/`);
-
 test('diary and register before the first download', async ({page}) => {
-  await page.route(FIRESTORE_URL_PATTERN, () => {});
+  await blockFirestore(page);
   // Without this, the requests would time out before the skeletons are captured.
   await page.addInitScript(() => {
     const setTimer = window.setTimeout;
@@ -108,14 +106,7 @@ for (const [stateName, collection, title] of [
   ['error', 'unlisted', 'Could not load the register'],
 ]) {
   test(`register ${stateName} state`, async ({page}) => {
-    await page.route(FIRESTORE_URL_PATTERN, route =>
-      route.continue({
-        postData: route
-          .request()
-          .postData()
-          ?.replace('registerCigars', collection),
-      }),
-    );
+    await redirectQueries(page, 'registerCigars', collection);
     await openTestDiary(page);
     await openTab(page, 'Register');
     await findText(page, title).waitFor();

@@ -2,7 +2,7 @@ import {expect, type Page} from '@playwright/test';
 import {EMULATOR_PORTS} from '../../dev/backend/emulatorSettings';
 import {TEST_PASSWORD} from '../../dev/seed/logins';
 
-export const BACKEND_URL_PATTERN = new RegExp(
+const BACKEND_URL_PATTERN = new RegExp(
   `:(${Object.values(EMULATOR_PORTS).join('|')})/`,
 );
 

@@ -15,7 +15,7 @@ export function pressReply(page: Page, name: 'Going' | 'Not going') {
   return page.getByRole('radio', {name, exact: true}).click();
 }
 
-export async function selectScannedGathering(page: Page, {title}: Gathering) {
+async function selectScannedGathering(page: Page, {title}: Gathering) {
   await pressButton(page, /^Change gathering/);
   await page.getByRole('radio', {name: title}).click();
   await page.getByRole('dialog').waitFor({state: 'hidden'});

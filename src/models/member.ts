@@ -9,7 +9,7 @@ const notifyPrefsSchema = z.object({
   desk: z.boolean().default(true),
 });
 
-export const memberStatusSchema = z.enum(['active', 'suspended', 'deleted']);
+const memberStatusSchema = z.enum(['active', 'suspended', 'deleted']);
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -27,5 +27,4 @@ export const memberSchema = z.object({
 });
 
 export type Member = z.infer<typeof memberSchema>;
-export type MemberStatus = z.infer<typeof memberStatusSchema>;
 export type NotifyPrefs = z.infer<typeof notifyPrefsSchema>;
