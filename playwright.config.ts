@@ -18,13 +18,19 @@ export default defineConfig({
       executablePath: findChromium(),
       // Chromium's own services would otherwise look up Google hosts.
       args: [
+        '--disable-gpu',
         '--disable-quic',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts'},
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testMatch: '*.spec.ts',
+      use: {contextOptions: {reducedMotion: 'reduce'}},
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -3,7 +3,13 @@ import {createConnection} from 'node:net';
 import path from 'node:path';
 import {LOOPBACK_HOST} from '../backend/emulatorSettings';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens a page with far less CPU time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findExecutable(command: string): string | undefined {
   return (process.env.PATH ?? '')

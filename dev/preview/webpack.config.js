@@ -3,6 +3,8 @@ const HtmlWebpackPlugin = require('html-webpack-plugin');
 const webpack = require('webpack');
 
 const projectRoot = path.resolve(__dirname, '../..');
+// End-to-end tests set "production", in which React skips its development checks.
+const environment = process.env.PREVIEW_ENVIRONMENT ?? 'development';
 
 // These packages ship JSX, Flow or worklets that Babel must compile.
 const TRANSPILED_PACKAGES = [
@@ -27,7 +29,11 @@ const babelLoader = {
     presets: [
       [
         'module:@react-native/babel-preset',
-        {disableImportExportTransform: true},
+        {
+          disableImportExportTransform: true,
+          unstable_transformProfile: 'hermes-stable',
+          dev: false,
+        },
       ],
     ],
     sourceType: 'unambiguous',
@@ -38,11 +44,13 @@ module.exports = {
   mode: 'development',
   context: projectRoot,
   entry: './dev/index.web.tsx',
+  optimization: {nodeEnv: environment},
   devtool: false,
   stats: 'minimal',
   output: {path: path.join(projectRoot, 'build/preview')},
   cache: {
     type: 'filesystem',
+    name: environment,
     cacheDirectory: path.join(projectRoot, 'build/cache/webpack'),
     buildDependencies: {config: [__filename]},
   },
@@ -80,8 +88,8 @@ module.exports = {
     new HtmlWebpackPlugin({template: './dev/preview/index.html'}),
     // Globals that React Native defines.
     new webpack.DefinePlugin({
-      __DEV__: 'true',
-      'process.env': JSON.stringify({NODE_ENV: 'development'}),
+      __DEV__: environment === 'development',
+      'process.env': JSON.stringify({NODE_ENV: environment}),
     }),
   ],
   devServer: {
