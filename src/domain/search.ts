@@ -39,12 +39,9 @@ export function matchesSearch(
   normalizedText: string,
   normalizedQuery: string,
 ): boolean {
-  for (const word of splitQuery(normalizedQuery)) {
-    if (!normalizedText.includes(word)) {
-      return false;
-    }
-  }
-  return true;
+  return splitQuery(normalizedQuery).every(word =>
+    normalizedText.includes(word),
+  );
 }
 
 export interface SearchEntry {

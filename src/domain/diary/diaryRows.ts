@@ -53,13 +53,14 @@ export function searchTastings(tastings: Tasting[], query: string): Tasting[] {
 export function buildDiaryRows(tastings: Tasting[]): DiaryRow[] {
   const rows: DiaryRow[] = [];
   let monthStart = Infinity;
-  for (const tasting of tastings) {
+  // This runs on each keystroke, and without a JIT compiler for...of is much slower.
+  tastings.forEach(tasting => {
     if (tasting.takenAt < monthStart) {
       const date = new Date(tasting.takenAt);
       monthStart = new Date(date.getFullYear(), date.getMonth(), 1).getTime();
       rows.push({id: `month-${monthStart}`, monthStart});
     }
     rows.push(tasting);
-  }
+  });
   return rows;
 }
