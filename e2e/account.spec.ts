@@ -19,7 +19,7 @@ import {
 import {test} from './support/test';
 
 /** Records stay pending, while Auth and the callables still answer. */
-function blockFirestore(page) {
+function abortFirestoreRequests(page) {
   return page.route(new RegExp(`:${EMULATOR_PORTS.firestore}/`), route =>
     route.abort(),
   );
@@ -69,7 +69,7 @@ test('a phone that was closed during the deletion is erased at its next launch',
   page,
 }) => {
   const member = await createTestMember();
-  await blockFirestore(page);
+  await abortFirestoreRequests(page);
   await signIn(page, member);
   await saveQuickEntry(page, 'Unsynced cigar');
   await page.goto('about:blank');
@@ -90,7 +90,7 @@ test('the export holds identical text and the unsynced record', async ({
   await writeServerRecords(member.id, 'tastings', [
     buildTasting({kind: 'full', thirds}),
   ]);
-  await blockFirestore(page);
+  await abortFirestoreRequests(page);
   await signIn(page, member);
   await saveQuickEntry(page, 'Unsynced cigar');
   await pressButton(page, 'Your account');

@@ -46,6 +46,17 @@ describe('updateMemberPreferences', () => {
       desk: true,
     });
   });
+
+  it('refuses a member whose document was deleted', async () => {
+    await adminFirestore.doc(`members/${memberId}`).delete();
+
+    await expect(
+      updateMemberPreferences(
+        {firestore: client.firestore, memberId},
+        {pushToken: null},
+      ),
+    ).rejects.toMatchObject({code: 'permissionDenied'});
+  });
 });
 
 describe('verifyPassword', () => {

@@ -4,6 +4,7 @@ import {
   type MemberPreferences,
   type PreferenceChanges,
 } from '../domain/memberPreferences';
+import {AppError} from '../models/appError';
 import {memberSchema, type Member} from '../models/member';
 import {assertOnline} from './connectivity';
 import type {FirebaseClient} from './firebaseClient';
@@ -69,6 +70,12 @@ export async function updateMemberPreferences(
   // The rules require every preference, and a document made in the console may lack some.
   const update = runTransaction(firestore, async transaction => {
     const snapshot = await transaction.get(reference);
+    if (snapshot.get('status') !== 'active') {
+      throw new AppError(
+        'permissionDenied',
+        `members/${memberId} is missing or not active`,
+      );
+    }
     const member = memberSchema.parse({...snapshot.data(), id: memberId});
     const preferences = applyPreferenceChanges(member, changes);
     transaction.update(reference, preferences);
