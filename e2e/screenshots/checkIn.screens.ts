@@ -28,13 +28,13 @@ const LONG_NAME =
 
 test.afterEach(() => deleteTestGatherings());
 
-async function createDoorGathering() {
+async function createDoorGathering(title: string) {
   const longNameMember = await createTestMember({
     displayName: LONG_NAME,
     seatNumber: null,
   });
   return createTestGathering(
-    {title: 'The Harvest Supper', capacity: 5},
+    {title, capacity: 5},
     buildAttendees({
       guest0: 'going',
       guest1: 'going',
@@ -79,7 +79,7 @@ test('camera states', async ({page}) => {
 });
 
 test('scan results', async ({page}) => {
-  const gathering = await createDoorGathering();
+  const gathering = await createDoorGathering('The Harvest Supper');
   const code = buildSeedPassCode(gathering.id, 'guest0');
   await signIn(page, SEED_LOGINS.staff);
   await openPassScanner(page, gathering);
@@ -101,7 +101,7 @@ test('scan results', async ({page}) => {
 });
 
 test('attendee list', async ({page}) => {
-  const gathering = await createDoorGathering();
+  const gathering = await createDoorGathering('The Founders’ Dinner');
   const emptyGathering = await createTestGathering();
   await signIn(page, SEED_LOGINS.staff);
   await openGathering(page, emptyGathering);
