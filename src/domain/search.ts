@@ -39,9 +39,14 @@ export function matchesSearch(
   normalizedText: string,
   normalizedQuery: string,
 ): boolean {
-  return splitQuery(normalizedQuery).every(word =>
-    normalizedText.includes(word),
-  );
+  const words = splitQuery(normalizedQuery);
+  // Without a JIT compiler, a callback or iterator per record costs more than the comparison.
+  for (let index = 0; index < words.length; index += 1) {
+    if (!normalizedText.includes(words[index] ?? '')) {
+      return false;
+    }
+  }
+  return true;
 }
 
 export interface SearchEntry {

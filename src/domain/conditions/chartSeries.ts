@@ -1,6 +1,6 @@
 import {uniq} from 'es-toolkit/array';
 import type {Reading} from '../../models/reading';
-import {getRangeStatus, type Metric} from './safeRanges';
+import {getRangeStatus, SAFE_RANGES, type Metric} from './safeRanges';
 
 const BUCKET_COUNT = 60;
 
@@ -27,20 +27,23 @@ function downsampleReadings(readings: Reading[], metric: Metric): Reading[] {
     return readings;
   }
   const bucketMs = (newest.at - oldest.at + 1) / BUCKET_COUNT;
-  const buckets = new Map<number, {min: Reading; max: Reading}>();
-  for (const reading of readings) {
-    const bucketIndex = Math.floor((reading.at - oldest.at) / bucketMs);
-    const bucket = buckets.get(bucketIndex);
-    if (!bucket) {
-      buckets.set(bucketIndex, {min: reading, max: reading});
-    } else if (reading[metric] < bucket.min[metric]) {
-      bucket.min = reading;
-    } else if (reading[metric] > bucket.max[metric]) {
-      bucket.max = reading;
+  const extremes = [oldest, newest];
+  let bucketStartAt = newest.at - bucketMs;
+  let min = newest;
+  let max = newest;
+  readings.forEach(reading => {
+    if (reading.at <= bucketStartAt) {
+      extremes.push(min, max);
+      bucketStartAt = reading.at - bucketMs;
+      min = reading;
+      max = reading;
+    } else if (reading[metric] < min[metric]) {
+      min = reading;
+    } else if (reading[metric] > max[metric]) {
+      max = reading;
     }
-  }
-  const extremes = Array.from(buckets.values(), ({min, max}) => [min, max]);
-  return uniq([oldest, newest, ...extremes.flat()]);
+  });
+  return uniq([...extremes, min, max]);
 }
 
 function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
@@ -70,13 +73,14 @@ export function buildChartSeries(
     .map(reading => ({at: reading.at, value: reading[metric]}))
     .sort((first, second) => first.at - second.at);
   const values = points.map(point => point.value);
+  const {min: safeMin, max: safeMax} = SAFE_RANGES[metric];
   return {
     points,
     outliers: findOutliers(points, metric),
     minValue: Math.min(...values),
     maxValue: Math.max(...values),
     outOfRangeCount: readings.filter(
-      reading => getRangeStatus(metric, reading[metric]) !== 'inRange',
+      reading => reading[metric] < safeMin || reading[metric] > safeMax,
     ).length,
   };
 }

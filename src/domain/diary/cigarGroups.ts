@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit/array';
 import {memoize} from 'es-toolkit/function';
 import type {RegisterCigar} from '../../models/registerCigar';
 import type {Tasting} from '../../models/tasting';
@@ -27,6 +28,9 @@ export function groupTastingsByCigar(tastings: Tasting[]): CigarGroup[] {
       : groupsByNameKey.get(nameKey);
     const group = existingGroup ?? {cigarName, registerCigarId, tastings: []};
     group.tastings.push(tasting);
+    if (existingGroup?.cigarName === cigarName) {
+      return;
+    }
     groups.add(group);
     groupsByNameKey.set(nameKey, group);
     if (registerCigarId) {
@@ -34,8 +38,12 @@ export function groupTastingsByCigar(tastings: Tasting[]): CigarGroup[] {
     }
   }
 
-  tastings.filter(tasting => tasting.registerCigarId).forEach(addTasting);
-  tastings.filter(tasting => !tasting.registerCigarId).forEach(addTasting);
+  const [linkedTastings, unlinkedTastings] = partition(
+    tastings,
+    tasting => tasting.registerCigarId !== null,
+  );
+  linkedTastings.forEach(addTasting);
+  unlinkedTastings.forEach(addTasting);
   return Array.from(groups);
 }
 

@@ -1,3 +1,5 @@
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {uniq} from 'es-toolkit/array';
 import type {Tasting} from '../../models/tasting';
 import {memoizeByIdentity} from '../memoizeByIdentity';
 import {matchesSearch, normalizeSearchText} from '../search';
@@ -13,13 +15,28 @@ export function isMonthHeading(row: DiaryRow): row is MonthHeading {
   return 'monthStart' in row;
 }
 
+/** Omits repeated words, which would only lengthen each comparison. */
+function buildSearchText({
+  cigarName,
+  place,
+  line,
+  drink,
+  thirds,
+  flavours,
+}: Tasting): string {
+  const text = [
+    cigarName,
+    place,
+    line,
+    drink,
+    ...(thirds ?? []),
+    ...flavours,
+  ].join(' ');
+  return uniq(normalizeSearchText(text).split(' ')).join(' ');
+}
+
 // Records are immutable, so each version is normalized once.
-const getSearchText = memoizeByIdentity(
-  ({cigarName, place, line, drink, thirds, flavours}: Tasting) =>
-    normalizeSearchText(
-      [cigarName, place, line, drink, ...(thirds ?? []), ...flavours].join(' '),
-    ),
-);
+const getSearchText = memoizeByIdentity(buildSearchText);
 
 // One array per list saves a cache lookup per tasting on each keystroke.
 const listSearchTexts = memoizeByIdentity((tastings: Tasting[]) =>
@@ -49,18 +66,39 @@ export function searchTastings(tastings: Tasting[], query: string): Tasting[] {
   );
 }
 
+/** Binary search for the index of the first tasting before `instant`, or `tastings.length`. */
+function findFirstIndexBefore(tastings: Tasting[], instant: number): number {
+  let low = 0;
+  let high = tastings.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const tasting = tastings[middle];
+    if (tasting && tasting.takenAt >= instant) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
 /** Inserts a heading before each local month. `tastings` must be sorted newest first. */
 export function buildDiaryRows(tastings: Tasting[]): DiaryRow[] {
   const rows: DiaryRow[] = [];
-  let monthStart = Infinity;
-  // This runs on each keystroke, and without a JIT compiler for...of is much slower.
-  tastings.forEach(tasting => {
-    if (tasting.takenAt < monthStart) {
-      const date = new Date(tasting.takenAt);
-      monthStart = new Date(date.getFullYear(), date.getMonth(), 1).getTime();
-      rows.push({id: `month-${monthStart}`, monthStart});
-    }
-    rows.push(tasting);
-  });
+  let startIndex = 0;
+  let firstTasting = tastings[0];
+  while (firstTasting) {
+    const monthStart = startOfMonth(firstTasting.takenAt).getTime();
+    const endIndex = Math.max(
+      findFirstIndexBefore(tastings, monthStart),
+      startIndex + 1,
+    );
+    rows.push(
+      {id: `month-${monthStart}`, monthStart},
+      ...tastings.slice(startIndex, endIndex),
+    );
+    startIndex = endIndex;
+    firstTasting = tastings[startIndex];
+  }
   return rows;
 }

@@ -1,5 +1,5 @@
 import {orderBy} from 'es-toolkit/array';
-import {meanBy, range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math';
 import type {Tasting} from '../../models/tasting';
 import {groupTastingsByCigar} from './cigarGroups';
 
@@ -35,7 +35,10 @@ export interface DiaryStatistics {
 }
 
 export function calculateAverageRating(tastings: Tasting[]): number {
-  return meanBy(tastings, tasting => tasting.rating);
+  return (
+    tastings.reduce((total, tasting) => total + tasting.rating, 0) /
+    tastings.length
+  );
 }
 
 function countByMonth(tastings: Tasting[], today: Date): MonthCount[] {
@@ -76,11 +79,10 @@ function rankCigars(tastings: Tasting[]): CigarSummary[] {
 
 function rankFlavours(tastings: Tasting[]): FlavourCount[] {
   const countsByTag = new Map<string, number>();
-  for (const tasting of tastings) {
-    for (const tag of tasting.flavours) {
-      countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1);
-    }
+  function countTag(tag: string): void {
+    countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1);
   }
+  tastings.forEach(tasting => tasting.flavours.forEach(countTag));
   return orderBy(
     Array.from(countsByTag, ([tag, count]) => ({tag, count})),
     ['count', 'tag'],
