@@ -1,5 +1,7 @@
 import {uniq} from 'es-toolkit/array';
+import {range, sumBy} from 'es-toolkit/math';
 import type {Reading} from '../../models/reading';
+import {countLeadingMatches} from '../binarySearch';
 import {getRangeStatus, SAFE_RANGES, type Metric} from './safeRanges';
 
 const BUCKET_COUNT = 60;
@@ -19,31 +21,49 @@ export interface ChartSeries {
   outOfRangeCount: number;
 }
 
-/** Keeps the oldest and newest readings, and the minimum and maximum of each time bucket. */
-function downsampleReadings(readings: Reading[], metric: Metric): Reading[] {
+/** Splits `readings` into at most BUCKET_COUNT periods of equal length, or into single readings if they are few. */
+function splitIntoBuckets(readings: Reading[]): Reading[][] {
   const newest = readings[0];
   const oldest = readings[readings.length - 1];
   if (!newest || !oldest || readings.length <= 2 * BUCKET_COUNT) {
-    return readings;
+    return readings.map(reading => [reading]);
   }
   const bucketMs = (newest.at - oldest.at + 1) / BUCKET_COUNT;
-  const extremes = [oldest, newest];
-  let bucketStartAt = newest.at - bucketMs;
-  let min = newest;
-  let max = newest;
+  const boundaries = range(BUCKET_COUNT + 1).map(index =>
+    countLeadingMatches(
+      readings,
+      reading => reading.at > newest.at - index * bucketMs,
+    ),
+  );
+  return range(BUCKET_COUNT).map(index =>
+    readings.slice(boundaries[index], boundaries[index + 1]),
+  );
+}
+
+function summarizeBucket(
+  readings: Reading[],
+  metric: Metric,
+): {extremes: Reading[]; outOfRangeCount: number} {
+  const [firstReading] = readings;
+  if (!firstReading) {
+    return {extremes: [], outOfRangeCount: 0};
+  }
+  const safeRange = SAFE_RANGES[metric];
+  let min = firstReading;
+  let max = firstReading;
+  let outOfRangeCount = 0;
   readings.forEach(reading => {
-    if (reading.at <= bucketStartAt) {
-      extremes.push(min, max);
-      bucketStartAt = reading.at - bucketMs;
+    const value = reading[metric];
+    if (value < min[metric]) {
       min = reading;
-      max = reading;
-    } else if (reading[metric] < min[metric]) {
-      min = reading;
-    } else if (reading[metric] > max[metric]) {
+    } else if (value > max[metric]) {
       max = reading;
     }
+    if (value < safeRange.min || value > safeRange.max) {
+      outOfRangeCount += 1;
+    }
   });
-  return uniq([...extremes, min, max]);
+  return {extremes: [min, max], outOfRangeCount};
 }
 
 function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
@@ -64,23 +84,30 @@ function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
   return outliers;
 }
 
-/** `readings` must be sorted newest first, and not be empty. */
+/**
+ * Keeps the oldest and newest readings, and the minimum and maximum of each time bucket.
+ * `readings` must be sorted newest first, and not be empty.
+ */
 export function buildChartSeries(
   readings: Reading[],
   metric: Metric,
 ): ChartSeries {
-  const points = downsampleReadings(readings, metric)
+  const buckets = splitIntoBuckets(readings).map(bucket =>
+    summarizeBucket(bucket, metric),
+  );
+  const endpoints = [...readings.slice(0, 1), ...readings.slice(-1)];
+  const points = uniq([
+    ...buckets.flatMap(bucket => bucket.extremes),
+    ...endpoints,
+  ])
     .map(reading => ({at: reading.at, value: reading[metric]}))
     .sort((first, second) => first.at - second.at);
   const values = points.map(point => point.value);
-  const {min: safeMin, max: safeMax} = SAFE_RANGES[metric];
   return {
     points,
     outliers: findOutliers(points, metric),
     minValue: Math.min(...values),
     maxValue: Math.max(...values),
-    outOfRangeCount: readings.filter(
-      reading => reading[metric] < safeMin || reading[metric] > safeMax,
-    ).length,
+    outOfRangeCount: sumBy(buckets, bucket => bucket.outOfRangeCount),
   };
 }

@@ -4,6 +4,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {subMonths} from 'date-fns/subMonths';
 import type {CalendarDate} from '../../models/fields';
 import type {Reading} from '../../models/reading';
+import {countLeadingMatches} from '../binarySearch';
 
 const PERIOD_MONTH_COUNTS = {month: 1, quarter: 3, year: 12};
 
@@ -38,6 +39,9 @@ export function selectHistory(
     startAt,
     // Another phone's clock can be ahead of this one's.
     endAt: Math.max(endOfDay(todayStart).getTime(), readings[0]?.at ?? 0),
-    readings: readings.filter(reading => reading.at >= startAt),
+    readings: readings.slice(
+      0,
+      countLeadingMatches(readings, reading => reading.at >= startAt),
+    ),
   };
 }

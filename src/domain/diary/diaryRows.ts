@@ -1,6 +1,7 @@
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {uniq} from 'es-toolkit/array';
 import type {Tasting} from '../../models/tasting';
+import {countLeadingMatches} from '../binarySearch';
 import {memoizeByIdentity} from '../memoizeByIdentity';
 import {matchesSearch, normalizeSearchText} from '../search';
 
@@ -66,22 +67,6 @@ export function searchTastings(tastings: Tasting[], query: string): Tasting[] {
   );
 }
 
-/** Binary search for the index of the first tasting before `instant`, or `tastings.length`. */
-function findFirstIndexBefore(tastings: Tasting[], instant: number): number {
-  let low = 0;
-  let high = tastings.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const tasting = tastings[middle];
-    if (tasting && tasting.takenAt >= instant) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 /** Inserts a heading before each local month. `tastings` must be sorted newest first. */
 export function buildDiaryRows(tastings: Tasting[]): DiaryRow[] {
   const rows: DiaryRow[] = [];
@@ -90,7 +75,7 @@ export function buildDiaryRows(tastings: Tasting[]): DiaryRow[] {
   while (firstTasting) {
     const monthStart = startOfMonth(firstTasting.takenAt).getTime();
     const endIndex = Math.max(
-      findFirstIndexBefore(tastings, monthStart),
+      countLeadingMatches(tastings, ({takenAt}) => takenAt >= monthStart),
       startIndex + 1,
     );
     rows.push(
