@@ -20,7 +20,7 @@ export function CountField<Values extends FieldValues, Output>({
   const {field} = useController({control, name});
   const count = Number.parseInt(field.value, 10) || 0;
 
-  function stepCount(step: number): void {
+  function adjustCount(step: number): void {
     field.onChange(String(clamp(count + step, range.min, range.max)));
   }
 
@@ -36,14 +36,14 @@ export function CountField<Values extends FieldValues, Output>({
             icon="minus"
             label={t('decrement')}
             isDisabled={count <= range.min}
-            onPress={() => stepCount(-1)}
+            onPress={() => adjustCount(-1)}
           />
           <IconButton
             variant="tonal"
             icon="add"
             label={t('increment')}
             isDisabled={count >= range.max}
-            onPress={() => stepCount(1)}
+            onPress={() => adjustCount(1)}
           />
         </View>
       }
