@@ -9,6 +9,7 @@ import {startNotificationDelivery} from '../src/services/notifications/notificat
 import {connectEmulators} from './backend/connectEmulators';
 import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
 import {createFakeGateways} from './fakes/fakeGateways';
+import {createFontScaleSetter} from './preview/fontScale';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -20,8 +21,8 @@ function startApp(): void {
   connectEmulators(firebase);
 
   const fakeGateways = createFakeGateways(localStorage);
-  // End-to-end tests and the browser console control the fakes through this global.
-  Object.assign(window, {fakeGateways});
+  // End-to-end tests and the browser console control the preview through these globals.
+  Object.assign(window, {fakeGateways, setFontScale: createFontScaleSetter()});
   window.addEventListener('online', () => fakeGateways.network.setOnline(true));
   window.addEventListener('offline', () =>
     fakeGateways.network.setOnline(false),

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 /** Simulates the phone's text size setting, which react-native-web does not implement. */
 export function setTextScale(page: Page, textScale: number) {
-  return page.evaluate(scale => {
+  return page.evaluate(async scale => {
     // react-native-web drops these props, so they are read from the React tree.
     function getMaxScale(element) {
       const fiberKey = Object.keys(element).find(key =>
@@ -22,6 +22,10 @@ export function setTextScale(page: Page, textScale: number) {
       }
       return Infinity;
     }
+
+    window.setFontScale(scale);
+    // React renders the change in the next frame.
+    await new Promise(requestAnimationFrame);
 
     // Animations override inline styles without changing them, and can be cancelled.
     document
