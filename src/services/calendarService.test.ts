@@ -8,12 +8,23 @@ import {openMemberStorage} from './storage/databases';
 
 jest.mock('./logger');
 
+const HOUR_MS = 3_600_000;
 const STARTS_AT = Date.parse('2027-01-10T19:30Z');
 const gathering = buildGathering({id: 'winterTable', startsAt: STARTS_AT});
 const movedGathering = buildGathering({
   id: 'winterTable',
   startsAt: STARTS_AT + 60_000,
 });
+
+function buildRepeatedItems(startTimes) {
+  const agenda = startTimes.map((startsAt, index) => ({
+    id: `item${index}`,
+    title: 'Tasting',
+    startsAt,
+    endsAt: startsAt + HOUR_MS,
+  }));
+  return {...gathering, agenda};
+}
 
 async function createInstallation(
   calendar = createFakeCalendarGateway(createMemoryDeviceStorage()),
@@ -88,6 +99,17 @@ describe('saveCalendarItems', () => {
 
     expect(listEvents().map(event => event.startsAt)).toEqual(
       movedGathering.agenda.map(item => item.startsAt),
+    );
+  });
+
+  it('saves both items of one title after the first moves to the time of the second', async () => {
+    const {saveGathering, listEvents} = await createInstallation();
+    await saveGathering(buildRepeatedItems([0, HOUR_MS]));
+
+    await saveGathering(buildRepeatedItems([HOUR_MS, 2 * HOUR_MS]));
+
+    expect(listEvents().map(event => event.startsAt)).toEqual(
+      expect.arrayContaining([HOUR_MS, 2 * HOUR_MS]),
     );
   });
 

@@ -90,14 +90,18 @@ async function saveItems(
     (await storage.readValue(storageKey, calendarEventIdsSchema)) ?? {};
   const counts = {added: 0, updated: 0, existing: 0};
   const failedTitles: string[] = [];
+  // After an agenda edit, one item can match the event that is stored for another.
+  const usedEventIds = new Set<string | null>();
   for (const item of items) {
+    const storedEventId = decodeEventId(installationId, eventIds[item.id]);
     try {
       const {eventId, outcome} = await saveEvent(
         calendar,
         calendarId,
         item.event,
-        decodeEventId(installationId, eventIds[item.id]),
+        usedEventIds.has(storedEventId) ? null : storedEventId,
       );
+      usedEventIds.add(eventId);
       eventIds[item.id] = encodeEventId(installationId, eventId);
       counts[outcome] += 1;
     } catch (error) {
