@@ -33,6 +33,7 @@ export function useDocument<T extends IdentifiedDocument>(
     enabled: isUnlisted,
     networkMode: 'always',
     refetchOnReconnect: true,
+    staleTime: 0,
     gcTime: 0,
   });
   if (!isUnlisted) {

@@ -38,6 +38,8 @@ function useLiveUpdates<T extends IdentifiedDocument>(
         !isEqual(queryClient.getQueryData(queryKey), documents) ||
         queryClient.getQueryState(queryKey)?.error
       ) {
+        // A fetch in progress can hold older documents, which would replace these.
+        queryClient.cancelQueries({queryKey});
         queryClient.setQueryData(queryKey, documents);
         writeCachedDocuments(storage, source, documents);
       }
