@@ -28,7 +28,7 @@ test('lounges', async ({page}) => {
   await findText(page, '42%').waitFor();
   await captureScreen(page, 'club-menu');
   await pressButton(page, /^Places/);
-  await findText(page, 'Madrid').waitFor();
+  await page.getByRole('button', {name: 'Madrid: 3 lounges'}).waitFor();
   await captureScreen(page, 'lounges');
   await pressButton(page, 'Madrid: 3 lounges');
   await goOffline(page);
@@ -118,7 +118,7 @@ test.describe('with 120-character names', () => {
   test('club content', async ({page}) => {
     await signIn(page, SEED_LOGINS.collector);
     await openMenuRow(page, 'Places');
-    await findText(page, 'Artemisa').waitFor();
+    await page.getByRole('button', {name: 'Artemisa: 1 lounge'}).waitFor();
     await captureScreen(page, 'lounges-long-name');
     await pressButton(page, 'Back');
     await pressButton(page, /^Academy/);
