@@ -1,7 +1,7 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {QueryClientProvider} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {ConfirmationProvider} from '../components/overlays/ConfirmationProvider';
+import {SheetHost} from '../components/overlays/SheetHost';
 import {MemberSessionContext} from '../hooks/session/useSession';
 import type {MemberSession} from '../store/memberSession';
 
@@ -24,8 +24,8 @@ export function MemberProviders({
 /** Sheets are drawn here, above `children`. */
 export function SheetProviders({children}: {children: ReactNode}): ReactNode {
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       <ConfirmationProvider>{children}</ConfirmationProvider>
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }

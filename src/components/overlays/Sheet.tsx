@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import {useBackPress} from '../../hooks/app/useBackPress';
 import {useTheme} from '../../hooks/app/useTheme';
 import {AppText} from '../AppText';
 import {ThemeScope} from '../ThemeScope';
+import {SheetHostContext} from './SheetHost';
 import {useSheetStyles} from './useSheetStyles';
 
 const MAX_HEIGHT_RATIO = 0.85;
@@ -64,6 +65,7 @@ export function Sheet({
   const sheetStyles = useSheetStyles();
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const registerOpenSheet = useContext(SheetHostContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -76,6 +78,11 @@ export function Sheet({
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);
+
+  useEffect(
+    () => (isOpen ? registerOpenSheet?.() : undefined),
+    [isOpen, registerOpenSheet],
+  );
 
   useBackPress(onClose, isOpen);
 
