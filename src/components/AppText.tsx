@@ -6,6 +6,7 @@ import {
   type ThemeColors,
 } from '../constants/theme';
 import {useTheme} from '../hooks/app/useTheme';
+import {insertNonBreakingSpaces} from '../i18n/nonBreakingSpaces';
 
 /** Text that is already large scales less, as it does in the system's own text styles. */
 function getMaxFontScale(fontSize: number): number {
@@ -13,6 +14,13 @@ function getMaxFontScale(fontSize: number): number {
     return 1.4;
   }
   return fontSize >= TEXT_STYLES.heading.fontSize ? 1.7 : 2;
+}
+
+function formatChildren(children: ReactNode): ReactNode {
+  if (typeof children === 'string') {
+    return insertNonBreakingSpaces(children);
+  }
+  return Array.isArray(children) ? children.map(formatChildren) : children;
 }
 
 interface AppTextProps extends TextProps {
@@ -24,6 +32,7 @@ export function AppText({
   variant = 'body',
   color,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const {colors} = useTheme();
@@ -39,7 +48,8 @@ export function AppText({
         TEXT_STYLES[variant],
         {color: colors[color ?? defaultColor]},
         style,
-      ]}
-    />
+      ]}>
+      {formatChildren(children)}
+    </Text>
   );
 }
