@@ -29,7 +29,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   });
 
   return function closeForm() {
-    if (!isSavedRef.current) {
+    // If the member left during the save, goBack() would close another screen.
+    if (navigation.isFocused()) {
       isSavedRef.current = true;
       navigation.goBack();
     }
