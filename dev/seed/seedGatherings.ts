@@ -15,8 +15,8 @@ import {SEED_LOGINS} from './logins';
 
 const OFFER_MINUTES_LEFT = 21 * 60 + 40;
 
-/** Members without a login, by seat number. */
-const GUEST_NAMES = {
+/** Members without a login. */
+const MEMBER_NAMES_BY_SEAT_NUMBER = {
   3: 'Amara Osei',
   4: 'Henrik Lindqvist',
   5: 'Sofía Belmonte',
@@ -40,13 +40,13 @@ const GUEST_NAMES = {
 };
 
 interface SeedGathering extends Partial<Gathering> {
-  /** Days from the next evening. */
+  /** Days from the next 19:30. */
   dayOffset: number;
   minutesByAgendaTitle: Record<string, number>;
   statesByMemberId: Record<string, AttendeeState>;
 }
 
-function assignGuestStates(
+function buildAttendeeStates(
   state: AttendeeState,
   startIndex: number,
   endIndex: number,
@@ -70,9 +70,9 @@ const SEED_GATHERINGS: SeedGathering[] = [
       'Lusitanias, with rum': 90,
     },
     statesByMemberId: {
-      ...assignGuestStates('going', 0, 8),
+      ...buildAttendeeStates('going', 0, 8),
       [collectorId]: 'going',
-      ...assignGuestStates('checked_in', 8, 20),
+      ...buildAttendeeStates('checked_in', 8, 20),
     },
   },
   {
@@ -88,9 +88,9 @@ const SEED_GATHERINGS: SeedGathering[] = [
       Supper: 60,
     },
     statesByMemberId: {
-      ...assignGuestStates('going', 0, 11),
+      ...buildAttendeeStates('going', 0, 11),
       [collectorId]: 'offered',
-      ...assignGuestStates('waitlisted', 11, 14),
+      ...buildAttendeeStates('waitlisted', 11, 14),
     },
   },
   {
@@ -101,7 +101,7 @@ const SEED_GATHERINGS: SeedGathering[] = [
     venue: 'The Cellar',
     dressCode: 'Jacket, no tie',
     minutesByAgendaTitle: {'Four rums, blind': 60, 'Two robustos': 150},
-    statesByMemberId: assignGuestStates('going', 0, 12),
+    statesByMemberId: buildAttendeeStates('going', 0, 12),
   },
   {
     id: 'rollerEvening',
@@ -116,7 +116,7 @@ const SEED_GATHERINGS: SeedGathering[] = [
       'Fresh from the table': 90,
     },
     statesByMemberId: {
-      ...assignGuestStates('going', 5, 15),
+      ...buildAttendeeStates('going', 5, 15),
       guest15: 'waitlisted',
       [collectorId]: 'waitlisted',
       guest16: 'waitlisted',
@@ -130,7 +130,7 @@ const SEED_GATHERINGS: SeedGathering[] = [
     venue: 'The Roof Terrace',
     dressCode: 'Smart casual',
     minutesByAgendaTitle: {},
-    statesByMemberId: assignGuestStates('going', 0, 6),
+    statesByMemberId: buildAttendeeStates('going', 0, 6),
   },
   {
     id: 'foundersDinner',
@@ -138,7 +138,7 @@ const SEED_GATHERINGS: SeedGathering[] = [
     dayOffset: -27,
     minutesByAgendaTitle: {Reception: 45, Dinner: 105, 'The toast': 60},
     statesByMemberId: {
-      ...assignGuestStates('checked_in', 0, 16),
+      ...buildAttendeeStates('checked_in', 0, 16),
       [collectorId]: 'checked_in',
     },
   },
@@ -149,26 +149,26 @@ const SEED_GATHERINGS: SeedGathering[] = [
     venue: 'The Cellar',
     dressCode: 'Jacket, no tie',
     minutesByAgendaTitle: {},
-    statesByMemberId: assignGuestStates('checked_in', 4, 14),
+    statesByMemberId: buildAttendeeStates('checked_in', 4, 14),
   },
 ];
 
 /** Returns the next 19:30, which is within 24 hours, so that its passes are open. */
-function findNextEvening(now: Date): Date {
-  const evening = set(now, {
+function findNextStartTime(now: Date): Date {
+  const startTime = set(now, {
     hours: 19,
     minutes: 30,
     seconds: 0,
     milliseconds: 0,
   });
-  return evening > now ? evening : addDays(evening, 1);
+  return startTime > now ? startTime : addDays(startTime, 1);
 }
 
 function seedGathering(
   {dayOffset, minutesByAgendaTitle, statesByMemberId, ...fields}: SeedGathering,
   now: Date,
 ): Promise<void> {
-  const startsAt = addDays(findNextEvening(now), dayOffset).getTime();
+  const startsAt = addDays(findNextStartTime(now), dayOffset).getTime();
   const agenda = buildAgenda(startsAt, minutesByAgendaTitle);
   const attendees = buildAttendees(statesByMemberId, {
     offerExpiresAt: addMinutes(now, OFFER_MINUTES_LEFT).getTime(),
@@ -181,7 +181,7 @@ function seedGathering(
 }
 
 export async function seedGatherings(now: Date): Promise<void> {
-  const guests = Object.entries(GUEST_NAMES).map(
+  const members = Object.entries(MEMBER_NAMES_BY_SEAT_NUMBER).map(
     ([seatNumber, displayName], index) =>
       buildMember({
         id: `guest${index}`,
@@ -191,7 +191,7 @@ export async function seedGatherings(now: Date): Promise<void> {
         memberSince: toCalendarDate(subMonths(now, 120 - index * 5)),
       }),
   );
-  await writeServerDocuments('members', guests);
+  await writeServerDocuments('members', members);
   await Promise.all(
     SEED_GATHERINGS.map(gathering => seedGathering(gathering, now)),
   );

@@ -34,7 +34,7 @@ export function scanCode(page: Page, code: string) {
   );
 }
 
-/** Decodes the pixels that the Pass screen drew. Only dark modules on a light ground decode. */
+/** Decodes the pixels that the Pass screen drew. Only dark modules on a light background decode. */
 export async function decodeDisplayedPass(page: Page) {
   const {data, width, height} = PNG.sync.read(
     await page.getByRole('img', {name: 'Pass code'}).screenshot(),

@@ -10,7 +10,7 @@ import {
 } from '../models/callables/checkIn';
 import type {MemberClient} from './memberClient';
 
-/** A `code` that is not a pass never leaves the phone. */
+/** A `code` that is not a pass is not sent to the server. */
 export async function checkInByCode(
   client: MemberClient,
   gatheringId: string,

@@ -6,7 +6,7 @@ import {generatePassToken} from './passTokens';
 
 export type RsvpUpdate = Pick<Rsvp, keyof Attendee> & {passToken?: string};
 
-/** Leaves `passToken` unchanged, so that the door can name the owner of a revoked pass. */
+/** Leaves `passToken` unchanged, so that checkInMember can identify the owner of a revoked pass. */
 export function buildNotGoingUpdate(memberId: string): RsvpUpdate {
   return {
     memberId,

@@ -6,7 +6,7 @@ import {
 } from 'react-native-markdown-display';
 import {convertHtmlTags} from '../../domain/articles/htmlTags';
 
-// More than a card can show.
+// More characters than LetterCard displays.
 const EXCERPT_SOURCE_LENGTH = 800;
 
 export const markdownParser = MarkdownIt({

@@ -56,7 +56,7 @@ export function encodeEventId(installationId: string, eventId: string): string {
   return `${installationId}:${eventId}`;
 }
 
-/** Returns null for an id of another installation, which means nothing on this phone. */
+/** Returns null if `storedId` belongs to another installation, because event ids are per device. */
 export function decodeEventId(
   installationId: string,
   storedId: string | undefined,

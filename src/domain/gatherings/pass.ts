@@ -15,7 +15,7 @@ export function getPassOpeningTime(gathering: Gathering): number {
   return gathering.startsAt - PASS_LEAD_TIME_MS;
 }
 
-/** Whether passes are shown, and accepted at the door, at `now`. */
+/** Whether passes are shown and check-in is allowed at `now`. */
 export function isPassOpen(gathering: Gathering, now: number): boolean {
   return (
     isGatheringOpen(gathering, now) && now >= getPassOpeningTime(gathering)

@@ -3,7 +3,7 @@ import type {Gathering} from '../../models/gathering';
 
 export type ClosureReason = 'gatheringCancelled' | 'gatheringEnded';
 
-/** An evening that only runs past midnight is not multi-day. */
+/** A gathering shorter than 24 hours is not multi-day, even if it spans midnight. */
 export function isMultiDay({startsAt, endsAt}: Gathering): boolean {
   return endsAt - startsAt >= millisecondsInDay;
 }

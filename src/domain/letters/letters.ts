@@ -14,7 +14,7 @@ export function listIssuedLetters(
   );
 }
 
-/** Letters issued before `memberSince` are an archive, and count as read. */
+/** Letters issued before `memberSince` count as read. */
 export function isLetterUnread(
   letter: Letter,
   readLetterIds: ReadonlySet<string>,

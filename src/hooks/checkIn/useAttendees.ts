@@ -5,7 +5,7 @@ import type {AttendanceCounts} from '../../models/attendance';
 import type {NamedAttendee} from '../../models/callables/checkIn';
 import {listAttendees} from '../../services/checkInService';
 import {useIsOnline} from '../app/useIsOnline';
-import type {LoadState} from '../content/loadState';
+import {getLoadStatus, type LoadState} from '../content/loadState';
 import {useMemberSession} from '../session/useSession';
 
 const NO_ATTENDEES: NamedAttendee[] = [];
@@ -32,18 +32,13 @@ export function useAttendees(counts: AttendanceCounts): {
     refetch();
   }, [counts, refetch]);
 
-  function getStatus(): LoadState['status'] {
-    if (data) {
-      return 'ready';
-    }
-    if (isFetching) {
-      return 'loading';
-    }
-    return isOffline ? 'offline' : 'error';
-  }
-
+  const status = getLoadStatus({
+    hasData: Boolean(data),
+    isLoading: isFetching,
+    isOffline,
+  });
   return {
     attendees: data ?? NO_ATTENDEES,
-    loadState: {status: getStatus(), isOffline, refresh: () => refetch()},
+    loadState: {status, isOffline, refresh: () => refetch()},
   };
 }

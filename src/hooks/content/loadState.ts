@@ -6,6 +6,20 @@ export interface LoadState {
   refresh: () => Promise<unknown>;
 }
 
+export function getLoadStatus(query: {
+  hasData: boolean;
+  isLoading: boolean;
+  isOffline: boolean;
+}): LoadState['status'] {
+  if (query.hasData) {
+    return 'ready';
+  }
+  if (query.isLoading) {
+    return 'loading';
+  }
+  return query.isOffline ? 'offline' : 'error';
+}
+
 const STATUS_PRIORITY = ['offline', 'error', 'loading'] as const;
 
 /** Returns the state of a screen that needs all of `states`. */

@@ -7,7 +7,7 @@ import {
 } from '../../services/documentCache';
 import {fetchDocuments} from '../../services/documentService';
 import {useMemberSession} from '../session/useSession';
-import type {LoadState} from './loadState';
+import {getLoadStatus, type LoadState} from './loadState';
 import {useDocuments} from './useDocuments';
 
 export interface DocumentState<T> extends LoadState {
@@ -39,22 +39,13 @@ export function useDocument<T extends IdentifiedDocument>(
   if (!isUnlisted) {
     return {...listState, document: listedDocument};
   }
-
-  function getLookupStatus(): LoadState['status'] {
-    if (lookupQuery.data) {
-      return 'ready';
-    }
-    if (lookupQuery.isPending) {
-      return 'loading';
-    }
-    return hasErrorCode(lookupQuery.error, 'connectionNeeded')
-      ? 'offline'
-      : 'error';
-  }
-
   return {
     document: lookupQuery.data?.find(({id}) => id === documentId),
-    status: getLookupStatus(),
+    status: getLoadStatus({
+      hasData: Boolean(lookupQuery.data),
+      isLoading: lookupQuery.isPending,
+      isOffline: hasErrorCode(lookupQuery.error, 'connectionNeeded'),
+    }),
     isOffline: listState.isOffline,
     refresh: lookupQuery.refetch,
   };

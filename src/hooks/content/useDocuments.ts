@@ -12,7 +12,7 @@ import {
 import {fetchDocuments, watchDocuments} from '../../services/documentService';
 import {useIsOnline} from '../app/useIsOnline';
 import {useMemberSession} from '../session/useSession';
-import type {LoadState} from './loadState';
+import {getLoadStatus, type LoadState} from './loadState';
 
 export interface DocumentsState<T> extends LoadState {
   /** Empty until `status` is `ready`. */
@@ -77,19 +77,13 @@ export function useDocuments<T extends IdentifiedDocument>(
     !isOnline || hasErrorCode(serverQuery.error, 'connectionNeeded');
   const documents = serverQuery.data ?? cacheQuery.data;
 
-  function getStatus(): LoadState['status'] {
-    if (documents) {
-      return 'ready';
-    }
-    if (cacheQuery.isPending || serverQuery.isFetching) {
-      return 'loading';
-    }
-    return isOffline ? 'offline' : 'error';
-  }
-
   return {
     documents: documents ?? NO_DOCUMENTS,
-    status: getStatus(),
+    status: getLoadStatus({
+      hasData: Boolean(documents),
+      isLoading: cacheQuery.isPending || serverQuery.isFetching,
+      isOffline,
+    }),
     isOffline,
     // Offline, React Query would leave the refetch pending until the connection returns.
     refresh: () => (isOnline ? serverQuery.refetch() : Promise.resolve()),

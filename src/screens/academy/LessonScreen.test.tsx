@@ -17,14 +17,14 @@ const documents = {
 };
 
 async function completeLessonOffline() {
-  const app = await renderScreen('Lesson', {
+  const testContext = await renderScreen('Lesson', {
     params: {lessonId: 'first'},
     documents,
   });
   const button = await screen.findByLabelText('Mark complete');
-  await act(async () => app.gateways.network.setOnline(false));
-  await app.user.press(button);
-  return app;
+  await act(async () => testContext.gateways.network.setOnline(false));
+  await testContext.user.press(button);
+  return testContext;
 }
 
 describe('LessonScreen', () => {

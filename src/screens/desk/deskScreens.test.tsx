@@ -24,10 +24,10 @@ function renderThread({sendDeskMessage, ...threadFields} = {}) {
 }
 
 async function renderDraft(draft, options = {}) {
-  const app = await renderThread(options);
+  const testContext = await renderThread(options);
   const field = await screen.findByLabelText('Write a reply');
-  await app.user.paste(field, draft);
-  return {...app, field};
+  await testContext.user.paste(field, draft);
+  return {...testContext, field};
 }
 
 describe('DeskThreadScreen', () => {

@@ -5,7 +5,7 @@ import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useBottomMargin} from '../../../hooks/app/useBottomMargin';
-import {AttendeeListButton} from './ScanPanel';
+import {AttendeeListButton} from './AttendeeListButton';
 
 interface CameraPromptProps {
   reason: 'undetermined' | 'denied' | 'unavailable';

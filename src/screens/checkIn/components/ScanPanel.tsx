@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, View} from 'react-native';
@@ -14,6 +13,7 @@ import {useTheme} from '../../../hooks/app/useTheme';
 import type {PassScan} from '../../../hooks/checkIn/usePassScan';
 import {formatDate} from '../../../i18n/formatting';
 import type {Gathering} from '../../../models/gathering';
+import {AttendeeListButton} from './AttendeeListButton';
 import {ScanMessage, ScanResult} from './ScanResult';
 
 interface ScanStatusProps {
@@ -63,22 +63,6 @@ function ScanStatus({gathering, scan}: ScanStatusProps): ReactNode {
     default:
       return <ScanResult result={scan} />;
   }
-}
-
-export function AttendeeListButton({
-  gatheringId,
-}: {
-  gatheringId: string;
-}): ReactNode {
-  const {t} = useTranslation('checkIn');
-  const {navigate} = useNavigation();
-  return (
-    <Button
-      variant="outlined"
-      label={t('attendees.title')}
-      onPress={() => navigate('AttendeeList', {gatheringId})}
-    />
-  );
 }
 
 /** Turns white only for a successful check-in, so that staff can tell the result without reading. */
