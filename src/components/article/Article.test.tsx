@@ -8,7 +8,7 @@ function renderArticle(body) {
   const links = createFakeLinkGateway();
   render(
     <AppDependenciesContext value={{gateways: {links}}}>
-      <Article overline="Letter" title="Title" body={body} />
+      <Article details={['Letter']} title="Title" body={body} />
     </AppDependenciesContext>,
   );
   return links;

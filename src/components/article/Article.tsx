@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Markdown from 'react-native-markdown-display';
 import {convertHtmlTags} from '../../domain/articles/htmlTags';
+import {useDetailSeparator} from '../../hooks/app/useDetailSeparator';
 import {AppText} from '../AppText';
 import {Divider} from '../Divider';
 import {BandLogo} from '../drawings/BandLogo';
@@ -16,24 +17,28 @@ const MARKDOWN_RULES = {
   ...MARKDOWN_TEXT_RULES,
 };
 
+const LONG_TITLE_LENGTH = 40;
+
 interface ArticleProps {
-  overline: string;
+  /** Short facts above the title. */
+  details: string[];
   title: string;
   /** Markdown. */
   body: string;
 }
 
 /** A letter or lesson, set for long reading. */
-export function Article({overline, title, body}: ArticleProps): ReactNode {
+export function Article({details, title, body}: ArticleProps): ReactNode {
+  const separator = useDetailSeparator();
   return (
-    <View className="w-full max-w-xl gap-4 self-center px-1.5 pb-4">
+    <View className="w-full max-w-xl gap-4 self-center px-1.5 pb-4 pt-1">
       <View className="items-center gap-2">
         <BandLogo width={66} />
         <AppText variant="overline" className="text-center">
-          {overline}
+          {details.join(separator)}
         </AppText>
         <AppText
-          variant="display"
+          variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'display'}
           role="heading"
           className="max-w-full text-center">
           {title}

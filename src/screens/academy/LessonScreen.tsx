@@ -11,7 +11,6 @@ import {SyncMark} from '../../components/SyncMark';
 import {estimateReadingMinutes} from '../../domain/articles/readingTime';
 import {useCourse} from '../../hooks/academy/useCourse';
 import {useMember} from '../../hooks/session/useSession';
-import {joinDetails} from '../../i18n/formatting';
 import type {ScreenProps} from '../../navigation/routes';
 import {buildProgressId} from '../../services/lessonProgressService';
 import {LessonFooter} from './components/LessonFooter';
@@ -45,13 +44,13 @@ export function LessonScreen({
     );
   }
 
-  const overline = joinDetails(
+  const details = [
     t('lessonPosition', {
       position: section.lessons.indexOf(lesson) + 1,
       total: section.lessons.length,
     }),
     t('letters:readingTime', {minutes: estimateReadingMinutes(lesson.body)}),
-  );
+  ];
   return (
     <StackScreen
       title={section.academyModule?.title}
@@ -63,7 +62,7 @@ export function LessonScreen({
       }>
       <ScrollContent>
         {state.isOffline && <OfflineBanner />}
-        <Article overline={overline} title={lesson.title} body={lesson.body} />
+        <Article details={details} title={lesson.title} body={lesson.body} />
         <SyncMark
           collection="progress"
           id={buildProgressId(member.id, lesson.id)}

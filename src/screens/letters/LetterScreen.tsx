@@ -9,11 +9,9 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {useDocument} from '../../hooks/content/useDocument';
 import {useMarkAsRead} from '../../hooks/content/useReadIds';
-import {formatDate, joinDetails} from '../../i18n/formatting';
+import {formatDate} from '../../i18n/formatting';
 import {letterSource} from '../../models/letter';
 import type {ScreenProps} from '../../navigation/routes';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function LetterScreen({
   route,
@@ -32,13 +30,7 @@ export function LetterScreen({
         <ScrollContent>
           {state.isOffline && <OfflineBanner />}
           <Article
-            overline={joinDetails(
-              t('masthead'),
-              formatDate(letter.issuedOn, 'longDate').replace(
-                / /g,
-                NO_BREAK_SPACE,
-              ),
-            )}
+            details={[t('masthead'), formatDate(letter.issuedOn, 'longDate')]}
             title={letter.title}
             body={letter.body}
           />

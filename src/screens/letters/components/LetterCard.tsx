@@ -28,7 +28,10 @@ export function LetterCard({
   const excerpt = useMemo(() => extractExcerpt(letter.body), [letter.body]);
   const dateRow = (
     <View className="min-h-[26px] flex-row items-center gap-3">
-      <AppText variant="overline" className="flex-1">
+      <AppText
+        variant="overline"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1">
         {formatDate(letter.issuedOn, 'longDate')}
       </AppText>
       {isUnread && <Badge label={t('unread')} isEmphasized={isLatest} />}
