@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {ContentFallback} from '../../components/states/ContentFallback';
+import {EmptyState} from '../../components/states/EmptyState';
 import {ThemeScope} from '../../components/ThemeScope';
 import {useGatheringSummaries} from '../../hooks/gatherings/useGatheringSummaries';
-import {NoGatheringsState} from '../gatherings/components/NoGatheringsState';
 import {PassScanner} from './components/PassScanner';
 
 const SKELETON_HEIGHTS = [320, 120];
@@ -24,7 +24,11 @@ export function PassScannerScreen(): ReactNode {
             state={loadState}
             subject={t('gatherings:subject')}
             skeletonHeights={SKELETON_HEIGHTS}>
-            <NoGatheringsState />
+            <EmptyState
+              icon="qrCode"
+              title={t('gatherings:empty.title')}
+              message={t('noGatherings')}
+            />
           </ContentFallback>
         </StackScreen>
       )}

@@ -54,8 +54,12 @@ function GatheringListContent(): ReactNode {
   );
   const isList = viewMode === 'list';
 
-  if (loadState.status !== 'ready') {
-    return <ContentFallback state={loadState} subject={t('subject')} />;
+  if (summaries.length === 0) {
+    return (
+      <ContentFallback state={loadState} subject={t('subject')}>
+        <NoGatheringsState />
+      </ContentFallback>
+    );
   }
   // Only past gatherings accumulate, so they are the virtualized rows.
   return (

@@ -54,7 +54,6 @@ function UnavailablePass({summary}: {summary: GatheringSummary}): ReactNode {
       title={t('pass.unavailable.title')}
       message={t(`pass.unavailable.${closureReason ?? 'notGoing'}`)}>
       <Button
-        variant="outlined"
         label={t('pass.unavailable.action')}
         onPress={() =>
           dispatch(

@@ -8,11 +8,14 @@ import type {Gathering} from '../../models/gathering';
 
 const t = getFixedT(null, 'gatherings');
 
-/** Rounds down, so that a deadline is never overstated. */
+/** Rounds `durationMs` down to whole minutes. */
 export function formatDuration(durationMs: number): string {
   const totalMinutes = Math.floor(durationMs / millisecondsInMinute);
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
+  if (totalMinutes === 0) {
+    return t('duration.underMinute');
+  }
   if (hours === 0) {
     return t('duration.minutes', {minutes});
   }

@@ -105,6 +105,19 @@ describe('GatheringDetailScreen', () => {
     expect(screen.queryByLabelText('Going')).toBeNull();
   });
 
+  it('tells a waitlisted member that offers end at the start', async () => {
+    const startsAt = Date.now() - 60_000;
+
+    await renderScreen(
+      'GatheringDetail',
+      buildOptions({self: 'waitlisted'}, {startsAt}),
+    );
+
+    expect(
+      await screen.findByText(/no more seats are offered/),
+    ).toBeOnTheScreen();
+  });
+
   it('does not queue a reply made offline', async () => {
     const options = buildOptions();
     const {user, gateways} = await renderScreen('GatheringDetail', options);

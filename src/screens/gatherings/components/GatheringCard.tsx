@@ -27,7 +27,7 @@ export function GatheringCard({
         <AppText
           variant="heading"
           color={summary.closureReason ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={2}>
+          numberOfLines={3}>
           {title}
         </AppText>
         <AppText variant="caption" numberOfLines={2}>

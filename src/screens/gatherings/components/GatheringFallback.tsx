@@ -28,7 +28,6 @@ export function GatheringFallback({
         title={t('missing.title')}
         message={t('missing.message')}>
         <Button
-          variant="outlined"
           label={t('missing.action')}
           onPress={() => openTab('Gatherings')}
         />

@@ -10,6 +10,7 @@ import {ThemeScope} from '../../../components/ThemeScope';
 import {HERO_GRADIENT} from '../../../constants/theme';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
 import {useCurrentMinute} from '../../../hooks/app/useClock';
+import {useDetailSeparator} from '../../../hooks/app/useDetailSeparator';
 import {useMember} from '../../../hooks/session/useSession';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 import {
@@ -67,7 +68,12 @@ export function GatheringBanner({
   summary: GatheringSummary;
 }): ReactNode {
   const now = useCurrentMinute();
+  const separator = useDetailSeparator();
   const {title, startsAt} = summary.gathering;
+  const date = joinDetails(
+    formatDate(startsAt, 'longWeekdayDate'),
+    formatOtherYear(startsAt, now),
+  );
   return (
     <ThemeScope scheme="dark" className="-mx-5 -mt-2 pb-1">
       {/* Fills the gap that opens below the bar when iOS bounces the scroll view. */}
@@ -80,11 +86,7 @@ export function GatheringBanner({
         style={BACKGROUND_STYLE}>
         <HeaderPattern top={-PATTERN_HEIGHT_IN_BAR} />
         <AppText variant="overline">
-          {joinDetails(
-            formatDate(startsAt, 'longWeekdayDate'),
-            formatOtherYear(startsAt, now),
-            formatTimeRange(summary.gathering),
-          )}
+          {[date, formatTimeRange(summary.gathering)].join(separator)}
         </AppText>
         <AppText
           role="heading"

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {NewThreadButton} from '../../desk/components/NewThreadButton';
 
 export function NoGatheringsState(): ReactNode {
   const {t} = useTranslation('gatherings');
@@ -8,7 +9,11 @@ export function NoGatheringsState(): ReactNode {
     <EmptyState
       icon="calendar"
       title={t('empty.title')}
-      message={t('empty.message')}
-    />
+      message={t('empty.message')}>
+      <NewThreadButton
+        label={t('empty.action')}
+        requestSubject={t('empty.requestSubject')}
+      />
+    </EmptyState>
   );
 }

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,9 +7,10 @@ import {AppText} from '../../../components/AppText';
 import {BandLogo} from '../../../components/drawings/BandLogo';
 import {ThemeScope} from '../../../components/ThemeScope';
 import {THEME_COLORS} from '../../../constants/theme';
+import {useDetailSeparator} from '../../../hooks/app/useDetailSeparator';
 import {useMember} from '../../../hooks/session/useSession';
+import {formatDate} from '../../../i18n/formatting';
 import type {Gathering} from '../../../models/gathering';
-import {formatStartAndVenue} from '../gatheringLabels';
 
 function Perforation(): ReactNode {
   return (
@@ -44,6 +46,8 @@ interface PassTicketProps {
 export function PassTicket({gathering, children}: PassTicketProps): ReactNode {
   const {t} = useTranslation(['gatherings', 'common']);
   const {displayName, seatNumber} = useMember();
+  const separator = useDetailSeparator();
+  const startTime = formatDate(gathering.startsAt, 'weekdayDateTime');
   return (
     <ThemeScope scheme="light" className="rounded-sheet bg-surface py-6">
       <View className="items-center gap-1 px-6 pb-2">
@@ -52,7 +56,7 @@ export function PassTicket({gathering, children}: PassTicketProps): ReactNode {
           {gathering.title}
         </AppText>
         <AppText variant="caption" numberOfLines={2} className="text-center">
-          {formatStartAndVenue(gathering)}
+          {compact([startTime, gathering.venue]).join(separator)}
         </AppText>
       </View>
       <Perforation />

@@ -6,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Notice} from '../../../components/states/Notice';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
+import {useCurrentMinute} from '../../../hooks/app/useClock';
 import {useReply} from '../../../hooks/gatherings/useReply';
 import {formatDate} from '../../../i18n/formatting';
 import type {Reply, RsvpState} from '../../../models/rsvp';
@@ -21,11 +22,17 @@ const REPLIES_BY_STATE: Record<RsvpState, Reply | null> = {
   checked_in: 'going',
 };
 
-function getHintKey({
-  state,
-  availableSeatCount,
-}: GatheringSummary): Reply | 'waitlisted' | 'full' | 'none' {
-  if (state === 'going' || state === 'waitlisted') {
+function getHintKey(
+  {gathering, state, availableSeatCount}: GatheringSummary,
+  now: number,
+): Reply | 'offersClosed' | 'waitlisted' | 'full' | 'none' {
+  if (state === 'going') {
+    return state;
+  }
+  if (availableSeatCount === 0 && now >= gathering.startsAt) {
+    return 'offersClosed';
+  }
+  if (state === 'waitlisted') {
     return state;
   }
   if (availableSeatCount === 0) {
@@ -36,6 +43,7 @@ function getHintKey({
 
 function ReplyControl({summary}: {summary: GatheringSummary}): ReactNode {
   const {t} = useTranslation('gatherings');
+  const now = useCurrentMinute();
   const {pendingReply, sendReply} = useReply(summary);
   const {state, waitlistPosition} = summary;
   const isWaitlisted = state === 'waitlisted';
@@ -63,7 +71,7 @@ function ReplyControl({summary}: {summary: GatheringSummary}): ReactNode {
         <AppText variant="caption" className="text-center">
           {pendingReply
             ? t('reply.sending')
-            : t(`reply.hint.${getHintKey(summary)}`)}
+            : t(`reply.hint.${getHintKey(summary, now)}`)}
         </AppText>
       </View>
     </View>
