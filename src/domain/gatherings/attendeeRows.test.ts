@@ -24,9 +24,12 @@ describe('buildAttendeeRows', () => {
     );
   });
 
-  it.each([' SOFIA ', '41'])('finds an attendee by "%s"', query => {
-    expect(listRowKeys(query)).toEqual(['going', 'Sofía']);
-  });
+  it.each([' SOFIA ', '41', 'seat 41', 'No.41', 'Seat No. 41'])(
+    'finds an attendee by "%s"',
+    query => {
+      expect(listRowKeys(query)).toEqual(['going', 'Sofía']);
+    },
+  );
 
   it('keeps the waitlist position in search results', () => {
     expect(buildAttendeeRows(attendees, 'anton')[1]).toMatchObject({

@@ -10,6 +10,9 @@ const SECTION_STATES: AttendeeState[] = [
   'waitlisted',
 ];
 
+// Rows display a seat as "Seat No. 4", so a query can start with either word.
+const SEAT_PREFIX = /^(seat )?(no )?(?=\d)/;
+
 export type AttendeeListRow =
   | {type: 'heading'; key: AttendeeState; attendeeCount: number}
   | {type: 'attendee'; key: string; attendee: NamedAttendee; position: number};
@@ -26,7 +29,7 @@ export function buildAttendeeRows(
   attendees: NamedAttendee[],
   query: string,
 ): AttendeeListRow[] {
-  const normalizedQuery = normalizeSearchText(query);
+  const normalizedQuery = normalizeSearchText(query).replace(SEAT_PREFIX, '');
   return SECTION_STATES.flatMap((state): AttendeeListRow[] => {
     const rows = attendees
       .filter(attendee => attendee.state === state)

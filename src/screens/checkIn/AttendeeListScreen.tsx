@@ -21,7 +21,7 @@ import {GatheringFallback} from '../gatherings/components/GatheringFallback';
 import {AttendanceCard} from './components/AttendanceCard';
 import {AttendeeRow} from './components/AttendeeRow';
 
-const SKELETON_HEIGHTS = [126, 72, 72, 72, 72];
+const SKELETON_HEIGHTS = [52, 126, 76, 76, 76];
 
 function RowGap(): ReactNode {
   return <View className="h-2" />;
@@ -66,7 +66,7 @@ function AttendeeList({summary}: {summary: GatheringSummary}): ReactNode {
         <EmptyState
           icon="people"
           title={t('emptyTitle')}
-          message={t('emptyMessage')}
+          message={t('emptyMessage', {title: summary.gathering.title})}
         />
       </ContentFallback>
     );

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {HeroCard} from '../../../components/HeroCard';
@@ -7,21 +8,25 @@ import {countConfirmedSeats} from '../../../domain/gatherings/attendanceCounts';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 import {formatAvailability} from '../../gatherings/gatheringLabels';
-import {formatCheckInProgress} from '../checkInLabels';
 
 export function AttendanceCard({
   summary,
 }: {
   summary: GatheringSummary;
 }): ReactNode {
+  const {t} = useTranslation('checkIn');
   const {gathering, counts} = summary;
+  const {checkedInCount} = counts;
+  const confirmedCount = countConfirmedSeats(counts);
   return (
     <HeroCard className="gap-3">
       <View className="gap-0.5">
         <AppText variant="overline" numberOfLines={2}>
           {gathering.title}
         </AppText>
-        <AppText variant="display">{formatCheckInProgress(counts)}</AppText>
+        <AppText variant="title">
+          {t('attendees.progress', {checkedInCount, confirmedCount})}
+        </AppText>
         <AppText variant="caption">
           {joinDetails(
             formatDate(gathering.startsAt, 'weekdayDateTime'),
@@ -29,11 +34,7 @@ export function AttendanceCard({
           )}
         </AppText>
       </View>
-      <ProgressBar
-        fraction={
-          counts.checkedInCount / Math.max(1, countConfirmedSeats(counts))
-        }
-      />
+      <ProgressBar fraction={checkedInCount / Math.max(1, confirmedCount)} />
     </HeroCard>
   );
 }

@@ -4,10 +4,10 @@ import {Pressable} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {OptionSheet} from '../../../components/overlays/OptionSheet';
+import {countConfirmedSeats} from '../../../domain/gatherings/attendanceCounts';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
 import {joinDetails} from '../../../i18n/formatting';
 import {formatStartAndVenue} from '../../gatherings/gatheringLabels';
-import {formatCheckInProgress} from '../checkInLabels';
 
 interface GatheringSelectorProps {
   summaries: GatheringSummary[];
@@ -23,7 +23,10 @@ export function GatheringSelector({
   const {t} = useTranslation('checkIn');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {id, title} = selectedSummary.gathering;
-  const progress = formatCheckInProgress(selectedSummary.counts);
+  const progress = t('progress', {
+    checkedInCount: selectedSummary.counts.checkedInCount,
+    confirmedCount: countConfirmedSeats(selectedSummary.counts),
+  });
   return (
     <>
       <Pressable

@@ -93,7 +93,7 @@ export function PassScanner({
       </View>
       {isPermitted && cameraStatus.isAvailable ? (
         <>
-          <ViewfinderFrame />
+          <ViewfinderFrame isScanning={scan.outcome === 'idle'} />
           <ScanPanel
             gathering={summary.gathering}
             scan={scan}

@@ -37,7 +37,10 @@ export function ScanMessage({
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="heading" className="text-center">
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={1.4}
+          className="text-center">
           {subtitle}
         </AppText>
       ) : null}
