@@ -44,7 +44,7 @@ export function DeskThreadScreen({
   }
   return (
     <StackScreen
-      title={isOwnThread ? t('title') : t('inbox.title')}
+      title={isOwnThread ? t('title') : thread.memberName}
       action={<ThreadMenu thread={thread} />}
       footer={<MessageComposer thread={thread} isOwnThread={isOwnThread} />}>
       <MessageList thread={thread} isOffline={state.isOffline} />

@@ -140,8 +140,8 @@ describe('DeskInboxScreen', () => {
     const labels = await screen.findAllByText(/· Seat/);
 
     expect(labels.map(({props}) => props.children)).toEqual([
-      'Elena Marsh · Seat 2',
-      'Elena Marsh · Seat 1',
+      'Elena Marsh\u00a0· Seat 2',
+      'Elena Marsh\u00a0· Seat 1',
     ]);
   });
 

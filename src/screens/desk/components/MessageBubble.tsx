@@ -34,7 +34,10 @@ export function MessageBubble({
           {message.text}
         </AppText>
       </View>
-      <AppText variant="caption" className="max-w-full px-1.5">
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={1.5}
+        className="max-w-full px-1.5">
         {isOutgoing ? sentAt : joinDetails(senderName, sentAt)}
       </AppText>
     </View>

@@ -35,7 +35,7 @@ export function MessageList({thread, isOffline}: MessageListProps): ReactNode {
   return (
     <ScrollView
       ref={scrollRef}
-      contentContainerStyle={[contentInsets, {gap: CARD_GAP}]}
+      contentContainerStyle={[contentInsets, {gap: CARD_GAP, flexGrow: 1}]}
       onContentSizeChange={scrollToLastMessage}
       // The keyboard and a growing composer shrink the list.
       onLayout={scrollToLastMessage}>
@@ -68,7 +68,11 @@ export function MessageList({thread, isOffline}: MessageListProps): ReactNode {
         </AppText>
       )}
       {/* The list opens at its end, where the banner is in view. */}
-      {isOffline && <OfflineBanner />}
+      {isOffline && (
+        <View className="grow justify-end">
+          <OfflineBanner />
+        </View>
+      )}
     </ScrollView>
   );
 }

@@ -44,7 +44,10 @@ export function ThreadCard({
         <Badge label={t(`category.${thread.category}`)} />
         {statusBadge}
         {isDateShown && (
-          <AppText variant="caption" className="grow text-right">
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={1.5}
+            className="grow text-right">
             {formatRelativeDay(lastMessage.at, today)}
           </AppText>
         )}
