@@ -57,7 +57,12 @@ describe('loadRegisterCigars', () => {
   });
 
   it.each([
-    [{name: 'Siglo I', ringGauge: 0}, /row 2: ringGauge: .*expected number/],
+    [{name: 'Siglo I', ringGauge: 0}, /row 2: ringGauge is 0: /],
+    [
+      {name: 'Siglo I', lengthMm: '102 mm'},
+      /row 2: lengthMm is "102 mm": expected a number/,
+    ],
+    [{name: undefined}, /row 2: name is missing/],
     [{name: 'Siglo I', factroy: 'El Laguito'}, /row 2: .*"factroy"/],
     [{name: 'SIGLO VI'}, /row 2: id "cohiba-siglo-vi" duplicates row 1/],
   ])('names the row and the cause for %j', (fields, expectedMessage) => {
@@ -72,11 +77,23 @@ describe('loadRegisterCigars', () => {
     );
   });
 
-  it('names a file that is not JSON', () => {
-    writeFileSync(filePath, 'brand,name');
+  it('reads a file that starts with a byte order mark', () => {
+    writeFileSync(filePath, `\uFEFF${JSON.stringify([validRow])}`);
+
+    expect(loadRegisterCigars(filePath)).toMatchObject([validRow]);
+  });
+
+  it.each([
+    ['CSV', 'brand,name'],
+    [
+      'Latin-1',
+      Buffer.from(JSON.stringify([{...validRow, brand: 'Bolívar'}]), 'latin1'),
+    ],
+  ])('rejects a %s file', (_format, content) => {
+    writeFileSync(filePath, content);
 
     expect(() => loadRegisterCigars(filePath)).toThrow(
-      'register.json is not valid JSON',
+      'register.json is not valid UTF-8 JSON',
     );
   });
 });

@@ -7,6 +7,7 @@ import {
   registerCigarSchema,
   type RegisterCigar,
 } from '../src/models/registerCigar';
+import {listFieldProblems} from './admin/fieldProblems';
 
 // Every Habano has a Cuban wrapper.
 const rowSchema = registerCigarSchema
@@ -15,12 +16,14 @@ const rowSchema = registerCigarSchema
   .strict();
 
 function readRows(filePath: string): unknown[] {
-  const json = readFileSync(filePath, 'utf8');
+  const bytes = readFileSync(filePath);
   let rows: unknown;
   try {
-    rows = JSON.parse(json);
+    rows = JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
   } catch (error) {
-    throw new Error(`${filePath} is not valid JSON: ${error}`, {cause: error});
+    throw new Error(`${filePath} is not valid UTF-8 JSON: ${error}`, {
+      cause: error,
+    });
   }
   if (!Array.isArray(rows)) {
     throw new Error(`${filePath} must contain an array, got ${typeof rows}`);
@@ -43,9 +46,7 @@ function buildNotes(vitolaName: string): string {
 function parseRow(row: unknown, rowLocation: string): RegisterCigar {
   const result = rowSchema.safeParse(row);
   if (!result.success) {
-    const problems = result.error.issues.map(({path, message}) =>
-      [...path, message].join(': '),
-    );
+    const problems = listFieldProblems(rowSchema, row);
     throw new Error(`${rowLocation}: ${problems.join('; ')}`);
   }
   const cigar = result.data;

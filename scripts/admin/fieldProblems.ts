@@ -27,7 +27,7 @@ function describeIssue({path, message, input}: z.core.$ZodIssue): string {
 /** Returns one line for each field of `document` that `schema` refuses. */
 export function listFieldProblems(
   schema: z.ZodType,
-  document: object,
+  document: unknown,
 ): string[] {
   const {error} = schema.safeParse(document, {
     reportInput: true,
