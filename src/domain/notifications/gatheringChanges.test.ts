@@ -16,6 +16,7 @@ describe('classifyGatheringChange', () => {
     ['a past gathering', null, PAST, null],
     ['a gathering that starts out cancelled', null, CANCELLED, null],
     ['a past gathering with a new date', PAST, LATER, 'gatheringCreated'],
+    ['an extension after the end', PAST, {...PAST, endsAt: NOW + 1}, null],
     ['a new start', {}, LATER, 'gatheringMoved'],
     ['a new venue', {}, {venue: 'The Terrace'}, 'gatheringMoved'],
     ['a venue that is filled in', {venue: ''}, {}, null],

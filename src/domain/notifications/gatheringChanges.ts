@@ -12,6 +12,17 @@ function hasMoved(previous: Gathering, current: Gathering): boolean {
   return isVenueReplaced || previous.startsAt !== current.startsAt;
 }
 
+/** A past gathering with a new start is a new one. With only a later end, it is running late. */
+function isReused(
+  previous: Gathering,
+  current: Gathering,
+  now: number,
+): boolean {
+  return (
+    hasGatheringEnded(previous, now) && previous.startsAt !== current.startsAt
+  );
+}
+
 /** `previous` is the last valid version of the gathering, or null if it has had none. */
 export function classifyGatheringChange(
   previous: Gathering | null,
@@ -22,7 +33,7 @@ export function classifyGatheringChange(
   if (hasGatheringEnded(current, now)) {
     return null;
   }
-  if (!previous || hasGatheringEnded(previous, now)) {
+  if (!previous || isReused(previous, current, now)) {
     return isCancelled ? null : 'gatheringCreated';
   }
   if (previous.status !== current.status) {
