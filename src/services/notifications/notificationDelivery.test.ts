@@ -11,11 +11,15 @@ import {
   buildPrefsWithout,
   buildPushMessage,
 } from '../../../dev/testing/notificationBuilders';
+import {fetchDocuments} from '../documentService';
+import {setFirestoreOnline} from '../firebaseClient';
 import {prepareInstallation} from '../installationService';
 import {writeLockSetting} from '../lockSettingService';
 import {openMemberStorage} from '../storage/databases';
-import {writeStoredMember} from '../storedMemberService';
+import {removeStoredMember, writeStoredMember} from '../storedMemberService';
 import {startNotificationDelivery} from './notificationDelivery';
+
+jest.mock('../firebaseClient', () => ({setFirestoreOnline: jest.fn()}));
 
 const member = buildMember();
 const startsAt = new Date('2093-01-16T19:30').getTime();
@@ -124,5 +128,27 @@ describe('a background fetch', () => {
     expect(scheduled).toMatchObject([
       {triggerAt: new Date('2093-01-15T19:30').getTime()},
     ]);
+  });
+
+  it('schedules nothing for a member who signs out during it', async () => {
+    const readDocuments = jest.mocked(fetchDocuments).getMockImplementation();
+    jest
+      .mocked(fetchDocuments)
+      .mockImplementationOnce(async (firestore, source) => {
+        await removeStoredMember(gateways.secureStorage);
+        return readDocuments(firestore, source);
+      });
+
+    const {scheduled} = await deliverInBackground({event: EVENTS.gatherings});
+
+    expect(scheduled).toEqual([]);
+  });
+
+  it("enables Firestore's network", async () => {
+    jest.mocked(setFirestoreOnline).mockClear();
+
+    await gateways.backgroundFetch.runTask();
+
+    expect(setFirestoreOnline).toHaveBeenCalledWith({}, true);
   });
 });

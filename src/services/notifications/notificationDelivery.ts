@@ -1,12 +1,11 @@
 // This module also runs in Android's headless task, where React and the session do not exist.
 import type {Gateways} from '../../gateways/Gateways';
 import {gatheringSource} from '../../models/gathering';
-import type {Member} from '../../models/member';
 import {EVENT_CATEGORIES, type PushMessage} from '../../models/notification';
 import {createRsvpSource} from '../../models/rsvp';
 import {logBackgroundFailure} from '../connectivity';
 import {fetchDocuments} from '../documentService';
-import type {FirebaseClient} from '../firebaseClient';
+import {setFirestoreOnline, type FirebaseClient} from '../firebaseClient';
 import {prepareInstallation} from '../installationService';
 import {readLockSetting} from '../lockSettingService';
 import {openMemberStorage} from '../storage/databases';
@@ -44,15 +43,20 @@ async function displayMessage(
 
 async function refreshSchedule(
   {firebase: {firestore}, gateways}: DeliveryDependencies,
-  member: Member,
+  memberId: string,
   storage: MemberStorage,
 ): Promise<void> {
   const [gatherings, rsvps, records, lockSetting] = await Promise.all([
     fetchDocuments(firestore, gatheringSource),
-    fetchDocuments(firestore, createRsvpSource(member.id)),
+    fetchDocuments(firestore, createRsvpSource(memberId)),
     RecordRepository.open(storage),
     readLockSetting(storage),
   ]);
+  // A sign-out during the fetch has cancelled the reminders, and they must not return.
+  const member = await readStoredMember(gateways.secureStorage);
+  if (member?.id !== memberId) {
+    return;
+  }
   const sources = {
     notifyPrefs: member.notifyPrefs,
     boxes: records.listRecords('boxes'),
@@ -76,6 +80,8 @@ async function runBackgroundFetch(
   if (!member) {
     return;
   }
+  // If Android destroyed the activity while offline, no listener has enabled the network since.
+  await setFirestoreOnline(dependencies.firebase, true);
   const storage = await openMemberStorage(member.id);
   const messageCount = await push.fetchMessages({
     memberId: member.id,
@@ -84,7 +90,7 @@ async function runBackgroundFetch(
   });
   // An offer, a move and a cancellation each change the reminders.
   if (messageCount > 0) {
-    await refreshSchedule(dependencies, member, storage);
+    await refreshSchedule(dependencies, member.id, storage);
   }
 }
 
