@@ -151,6 +151,18 @@ describe('the first launch after a reinstall', () => {
   });
 });
 
+describe('signIn', () => {
+  it('leaves no session for the next launch if the database cannot be opened', async () => {
+    await store.getState().signOut('requested');
+    await createAsyncStorage('member-elena').setItem('formatVersion', '99');
+
+    await Promise.allSettled([store.getState().signIn('elena', 'secret')]);
+    await store.getState().restoreSession();
+
+    expect(store.getState().phase.status).toBe('signedOut');
+  });
+});
+
 describe('signOut', () => {
   it('unregisters push before Auth signs out', async () => {
     const steps = [];

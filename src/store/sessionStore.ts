@@ -130,12 +130,14 @@ export function createSessionStore(
   }
 
   async function openNewSession(member: Member): Promise<MemberSession> {
-    await writeStoredMember(secureStorage, member);
-    return openMemberSession(dependencies, member, {
+    const session = await openMemberSession(dependencies, member, {
       isRestored: false,
       getCurrentSession,
       signOut,
     });
+    // Written last, so that the next launch does not restore a sign-in that failed.
+    await writeStoredMember(secureStorage, member);
+    return session;
   }
 
   async function signIn(username: string, password: string): Promise<void> {
