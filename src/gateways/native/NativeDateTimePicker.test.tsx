@@ -3,6 +3,7 @@ import SystemPicker, {
 } from '@react-native-community/datetimepicker';
 import {render, screen, userEvent} from '@testing-library/react-native';
 import {Platform} from 'react-native';
+import {IsBeneathLockContext} from '../../hooks/app/useBackPress';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -63,10 +64,13 @@ describe('NativeDateTimePicker on Android', () => {
     expect(props.onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('dismisses the dialog on unmount', () => {
-    render(<NativeDateTimePicker {...props} />);
+  it('dismisses the dialog when the app locks', () => {
+    const picker = <NativeDateTimePicker {...props} />;
+    render(<IsBeneathLockContext value={false}>{picker}</IsBeneathLockContext>);
 
-    screen.unmount();
+    screen.rerender(
+      <IsBeneathLockContext value>{picker}</IsBeneathLockContext>,
+    );
 
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
   });

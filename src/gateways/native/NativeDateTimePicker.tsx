@@ -1,12 +1,13 @@
 import SystemPicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useContext, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/overlays/Sheet';
 import {showErrorToast} from '../../hooks/app/toasts';
+import {IsBeneathLockContext} from '../../hooks/app/useBackPress';
 import {useTheme} from '../../hooks/app/useTheme';
 import type {DateTimePickerProps} from '../DateTimePicker';
 
@@ -71,8 +72,10 @@ function IosPicker({
 }
 
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
+  const isBeneathLock = useContext(IsBeneathLockContext);
   if (Platform.OS === 'android') {
-    return props.isOpen && <AndroidDialog {...props} />;
+    // The dialog is a separate window, which the lock screen cannot cover.
+    return props.isOpen && !isBeneathLock && <AndroidDialog {...props} />;
   }
   return <IosPicker {...props} />;
 }
