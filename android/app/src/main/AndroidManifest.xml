@@ -10,6 +10,9 @@
     <!-- react-native-fs declares this permission; the app writes only to its cache. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+    <!-- Notifee declares these; the app's alarms are inexact and never bypass Do Not Disturb. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
 
     <!-- Only staff use the camera. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
