@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import ScreenBrightness from 'react-native-screen-brightness';
+import {createSerialQueue} from '../../services/serialQueue';
 import type {BrightnessGateway} from '../BrightnessGateway';
 
 const MAX_LEVEL = 1;
@@ -17,13 +18,8 @@ const androidBrightnessGateway: BrightnessGateway = {
 };
 
 // Calls run in order, or a quick restore and maximize would save MAX_LEVEL as the member's level.
-let pendingCall: Promise<void> = Promise.resolve();
+const enqueueCall = createSerialQueue();
 let savedLevel: number | null = null;
-
-function enqueueCall(call: () => Promise<void>): Promise<void> {
-  pendingCall = pendingCall.then(call, call);
-  return pendingCall;
-}
 
 /** iOS has only the system's level, so it is saved and written back. */
 const iosBrightnessGateway: BrightnessGateway = {
