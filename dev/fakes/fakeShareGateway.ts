@@ -1,5 +1,5 @@
 import {captureRef} from 'react-native-view-shot';
-import type {ShareGateway, ShareResult} from '../../src/gateways/ShareGateway';
+import type {ShareGateway} from '../../src/gateways/ShareGateway';
 
 export interface SharedFile {
   fileName: string;
@@ -13,21 +13,14 @@ export interface SharedFile {
 export interface FakeShareGateway extends ShareGateway {
   /** Every file that the share sheet was opened with. */
   sharedFiles: SharedFile[];
-  /** Sets how the member answers later share sheets. */
-  setResult(result: ShareResult): void;
 }
 
 export function createFakeShareGateway(): FakeShareGateway {
   const sharedFiles: SharedFile[] = [];
-  let shareResult: ShareResult = 'shared';
   return {
     sharedFiles,
-    setResult(result) {
-      shareResult = result;
-    },
     async shareTextFile(file) {
       sharedFiles.push(file);
-      return shareResult;
     },
     async shareViewImage({fileName, viewRef, widthPx, heightPx}) {
       const base64 = await captureRef(viewRef, {
@@ -36,7 +29,6 @@ export function createFakeShareGateway(): FakeShareGateway {
         height: heightPx,
       });
       sharedFiles.push({fileName, mimeType: 'image/png', base64});
-      return shareResult;
     },
     async removeTemporaryFiles() {
       sharedFiles.length = 0;

@@ -1,9 +1,6 @@
 import type {RefObject} from 'react';
 import type {View} from 'react-native';
 
-/** Some Android receivers report `cancelled` after accepting the file, so neither result is a failure. */
-export type ShareResult = 'shared' | 'cancelled';
-
 export interface TextFile {
   fileName: string;
   mimeType: string;
@@ -18,11 +15,11 @@ export interface ViewImage {
   heightPx: number;
 }
 
-/** Opens the system share sheet with a temporary file. */
+/** Opens the system share sheet with a temporary file. Cancelling the sheet is not a failure. */
 export interface ShareGateway {
-  shareTextFile(file: TextFile): Promise<ShareResult>;
+  shareTextFile(file: TextFile): Promise<void>;
   /** Shares a PNG of the view. */
-  shareViewImage(image: ViewImage): Promise<ShareResult>;
+  shareViewImage(image: ViewImage): Promise<void>;
   /** Removes the files that are still retained for a receiver, or that a terminated process left. */
   removeTemporaryFiles(): Promise<void>;
 }

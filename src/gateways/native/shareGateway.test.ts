@@ -63,13 +63,10 @@ describe.each(['ios', 'android'])('shareTextFile on %s', platform => {
     });
   });
 
-  it.each([
-    [true, 'shared'],
-    [false, 'cancelled'],
-  ])('maps success: %s to "%s"', async (success, expectedResult) => {
-    jest.mocked(Share.open).mockResolvedValue({success});
+  it('resolves when the member cancels', async () => {
+    jest.mocked(Share.open).mockResolvedValue({success: false});
 
-    expect(await shareGateway.shareTextFile(textFile)).toBe(expectedResult);
+    await expect(shareGateway.shareTextFile(textFile)).resolves.toBeUndefined();
   });
 });
 

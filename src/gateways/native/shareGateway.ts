@@ -10,7 +10,7 @@ import Share from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import {generateId} from '../../services/ids';
 import {logWarning} from '../../services/logger';
-import type {ShareGateway, ShareResult} from '../ShareGateway';
+import type {ShareGateway} from '../ShareGateway';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
 // On Android, Share.open resolves before the receiver has read the file.
@@ -33,19 +33,18 @@ async function removeDirectory(directory: string): Promise<void> {
   }
 }
 
-async function shareTemporaryFile(file: TemporaryFile): Promise<ShareResult> {
+async function shareTemporaryFile(file: TemporaryFile): Promise<void> {
   // One directory per call, so that a later file of the same name cannot replace this one.
   const directory = `${SHARE_DIRECTORY}/${generateId()}`;
   const filePath = `${directory}/${file.fileName}`;
   try {
     await mkdir(directory);
     await writeFile(filePath, file.content, file.encoding);
-    const {success} = await Share.open({
+    await Share.open({
       url: `file://${filePath}`,
       type: file.mimeType,
       failOnCancel: false,
     });
-    return success ? 'shared' : 'cancelled';
   } finally {
     if (Platform.OS === 'android') {
       setTimeout(() => removeDirectory(directory), ANDROID_RETENTION_MS);
