@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
@@ -22,6 +22,7 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
   const bottomMargin = useBottomMargin();
   const {height, fontScale} = useWindowDimensions();
   const isCompact = height < COMPACT_HEIGHT || fontScale >= COMPACT_FONT_SCALE;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View className="flex-1" style={{backgroundColor: HERO_GRADIENT.end}}>
@@ -30,6 +31,7 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
         bounces={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         style={{flex: 1}}
         contentContainerStyle={{flexGrow: 1}}>
         <View className="grow overflow-hidden">
@@ -57,6 +59,13 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
           )}
         </View>
       </KeyboardAwareScrollView>
+      {/* The status bar's white text would be illegible over the panel. */}
+      {isScrolled && (
+        <View
+          className="absolute left-0 right-0 top-0"
+          style={{height: top, backgroundColor: HERO_GRADIENT.end}}
+        />
+      )}
     </View>
   );
 }
