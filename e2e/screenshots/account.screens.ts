@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {createTestMember} from '../../dev/testing/testMembers';
 import {
   acceptLockOffer,
@@ -41,7 +42,7 @@ test('account screens', async ({page}) => {
   await captureScreen(page, 'account-seat');
 });
 
-test('account forms and About', async ({page}) => {
+test('About and password change', async ({page}) => {
   await signIn(page, await createTestMember());
   await pressButton(page, 'Your account');
   await pressButton(page, /^About Anilla/);
@@ -49,15 +50,24 @@ test('account forms and About', async ({page}) => {
   await scrollToText(page, 'Credits');
   await captureScreen(page, 'account-credits');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Change password');
+  await captureScreen(page, 'account-password');
+  await findField(page, 'New password').fill('short');
+  await pressButton(page, 'Save new password');
+  await captureScreen(page, 'account-password-invalid');
+});
+
+test('account deletion', async ({page}) => {
+  await signIn(page, await createTestMember());
+  await pressButton(page, 'Your account');
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'account-deletion');
   await pressButton(page, 'Delete my account');
   await captureScreen(page, 'account-deletion-invalid');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Change password');
-  await findField(page, 'New password').fill('short');
-  await pressButton(page, 'Save new password');
-  await captureScreen(page, 'account-password-invalid');
+  await findField(page, 'Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Delete my account');
+  await findText(page, 'This account has been deleted').waitFor();
+  await captureScreen(page, 'account-deleted');
 });
 
 test('account offline, with a long name and no seat', async ({page}) => {
@@ -72,6 +82,7 @@ test('account offline, with a long name and no seat', async ({page}) => {
   );
   await goOffline(page);
   await saveQuickEntry(page, 'Trinidad Reyes');
+  await expect(findText(page, 'Saved to your diary')).not.toBeInViewport();
   await pressButton(page, 'Your account');
   await captureScreen(page, 'account-offline');
   await scrollToText(page, 'Security');
@@ -87,6 +98,11 @@ test('lock screens', async ({page}) => {
   await openLockOffer(page, await createTestMember());
   await findText(page, 'Not now').waitFor();
   await captureScreen(page, 'lock-offer');
+  await setPromptResult(page, 'failed');
+  await pressButton(page, 'Use Face ID');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'lock-offer-failed');
+  await setPromptResult(page, 'success');
   await acceptLockOffer(page);
   // The cover and the lock must hide this open sheet.
   await pressButton(page, 'Your account');
@@ -110,4 +126,6 @@ test('lock screens', async ({page}) => {
   await pressButton(page, 'Sign in with Face ID');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-biometrics-failed');
+  await scrollToText(page, 'For adults of legal smoking age only.');
+  await captureScreen(page, 'sign-in-scrolled');
 });

@@ -1,8 +1,10 @@
 import {test as testWithWarnings} from '@playwright/test';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {
+  blockResponses,
   findField,
   findText,
+  goOffline,
   pressButton,
   submitCredentials,
 } from '../support/appActions';
@@ -24,6 +26,16 @@ test('sign-in screens', async ({page}) => {
   await submitCredentials(page, SEED_LOGINS.newMember.username);
   await findText(page, 'For adults only').waitFor();
   await captureScreen(page, 'sign-in-age');
+});
+
+test('sign-in without a response', async ({page}) => {
+  await page.goto('/');
+  await blockResponses(page);
+  await submitCredentials(page, SEED_LOGINS.newMember.username);
+  await captureScreen(page, 'sign-in-submitting');
+  await goOffline(page);
+  await findText(page, 'Connection needed').waitFor();
+  await captureScreen(page, 'sign-in-offline');
 });
 
 testWithWarnings('a launch that cannot write the keychain', async ({page}) => {

@@ -61,7 +61,7 @@ export function AccountDeletionScreen(): ReactNode {
       <PanelHeading title={t('heading')} message={t('message')} />
       <Card className="gap-3">
         {DELETED_ITEMS.map(({key, icon}) => (
-          <View key={key} className="flex-row gap-3">
+          <View key={key} className="flex-row items-center gap-3">
             <Icon name={icon} isFilled />
             <AppText className="flex-1">{t(`items.${key}`)}</AppText>
           </View>

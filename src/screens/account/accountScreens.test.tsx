@@ -124,7 +124,7 @@ describe('PasswordChangeScreen', () => {
   it.each([
     ['short', 'short', 'Use at least 8 characters.'],
     ['old-secret', 'old-secret', /differs from the current one/],
-    ['new-secret', 'new-secert', 'This does not match the new password.'],
+    ['new-secret', 'new-secert', 'The new passwords do not match.'],
   ])(
     'refuses "%s" repeated as "%s"',
     async (newPassword, repeatedPassword, name) => {
