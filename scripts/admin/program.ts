@@ -9,7 +9,7 @@ const HELP_FOOTER = `
 Credentials come from GOOGLE_APPLICATION_CREDENTIALS. See docs/staff.md.
 
 Example:
-  npm run admin -- --project my-club create-member ana.ruiz --name "Ana Ruiz" --seat 27`;
+  npm run admin -- --project my-club create-member ana.ruiz --name "Ana Ruiz" --seat 42`;
 
 export function createProgram(output: Pick<Console, 'log'>): Command {
   const program = new Command('npm run admin --')

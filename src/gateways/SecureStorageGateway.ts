@@ -3,8 +3,9 @@ export interface SecureStorageGateway {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   /**
-   * Shows the biometric prompt. Returns null if the item is missing or a change of enrolled
-   * biometrics invalidated it. Rejects with `biometricsCancelled` or `biometricsFailed`.
+   * Shows the biometric prompt. Returns null if the item is missing or the system invalidated it,
+   * as iOS does when the enrolled biometrics change. Rejects with `biometricsCancelled` or
+   * `biometricsFailed`.
    */
   getProtectedItem(key: string): Promise<string | null>;
   /** On Android this can show the biometric prompt, and rejects as getProtectedItem does. */
