@@ -69,6 +69,18 @@ describe('BoxFormScreen', () => {
     expect((await submitForm(testContext)).readyOn).toBe('2031-05-04');
   });
 
+  it('restores the saved ready date when the ageing months are cleared', async () => {
+    const testContext = await renderScreen('BoxForm', {
+      params: {boxId: 'box'},
+      records: buildHumidorRecords({id: 'box', readyOn: '2030-02-03'}),
+    });
+
+    await testContext.user.paste(screen.getByLabelText('Ageing months'), '6');
+    await testContext.user.clear(screen.getByLabelText('Ageing months'));
+
+    expect((await submitForm(testContext)).readyOn).toBe('2030-02-03');
+  });
+
   it('changes only the edited field of a box', async () => {
     const records = buildHumidorRecords({id: 'box', readyOn: '2030-02-03'});
     const testContext = await renderScreen('BoxForm', {

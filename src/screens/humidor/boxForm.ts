@@ -37,7 +37,7 @@ export const boxFormSchema = z.object({
   purchasedOn: calendarDateSchema,
   price: createOptionalDecimalField(PRICE_RANGE),
   ageingMonths: createOptionalIntegerField(AGEING_MONTHS_RANGE),
-  /** Null while the ready date follows from `purchasedOn` and `ageingMonths`. */
+  /** The picked or saved date. It applies while `ageingMonths` is empty. */
   readyOn: calendarDateSchema.nullable(),
   location: createOptionalTextField(SHORT_TEXT_MAX_LENGTH),
 });
@@ -81,7 +81,10 @@ export function resolveReadyOn({
   BoxFormValues,
   'purchasedOn' | 'ageingMonths' | 'readyOn'
 >): CalendarDate {
-  return readyOn ?? calculateReadyOn(purchasedOn, ageingMonths ?? 0);
+  if (ageingMonths !== null) {
+    return calculateReadyOn(purchasedOn, ageingMonths);
+  }
+  return readyOn ?? purchasedOn;
 }
 
 export function buildBoxContent(

@@ -33,7 +33,6 @@ export function ReadyDateFields(): ReactNode {
           label={t('ageingMonths')}
           placeholder={readyOn === null ? '0' : undefined}
           inputMode="numeric"
-          onChangeText={() => setValue('readyOn', null, {shouldDirty: true})}
         />
         <CalendarDateField
           label={t('readyOn')}
