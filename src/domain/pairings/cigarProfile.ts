@@ -1,33 +1,34 @@
 import type {Box} from '../../models/box';
 import type {RegisterCigar, Strength} from '../../models/registerCigar';
 import {getShortCigarName} from '../humidor/boxNames';
-import {getCigarFullName} from '../register/cigarNames';
-import {normalizeSearchText} from '../search';
+import {buildCigarNameKey, getCigarFullName} from '../register/cigarNames';
 import {findVitola, findVitolaInCigarName, type Vitola} from '../vitolas';
 
 /** What is known about the cigar in a box. */
 export interface CigarProfile {
   /** Equal for all boxes of one cigar. */
   cigarKey: string;
+  registerCigarId: string | null;
   vitola: Vitola | undefined;
   strength: Strength | null;
 }
 
 export interface ProfileIndex {
   byRegisterId: Map<string | null, CigarProfile>;
-  byName: Map<string, CigarProfile>;
+  byNameKey: Map<string, CigarProfile>;
 }
 
 export function buildProfileIndex(cigars: RegisterCigar[]): ProfileIndex {
-  const index: ProfileIndex = {byRegisterId: new Map(), byName: new Map()};
+  const index: ProfileIndex = {byRegisterId: new Map(), byNameKey: new Map()};
   for (const cigar of cigars) {
     const profile = {
-      cigarKey: normalizeSearchText(getCigarFullName(cigar)),
+      cigarKey: buildCigarNameKey(getCigarFullName(cigar)),
+      registerCigarId: cigar.id,
       vitola: findVitola(cigar.vitola),
       strength: cigar.strength,
     };
     index.byRegisterId.set(cigar.id, profile);
-    index.byName.set(profile.cigarKey, profile);
+    index.byNameKey.set(profile.cigarKey, profile);
   }
   return index;
 }
@@ -38,13 +39,14 @@ export function getCigarProfile(box: Box, index: ProfileIndex): CigarProfile {
   if (linkedProfile) {
     return linkedProfile;
   }
-  const cigarKey = normalizeSearchText(`${box.line} ${getShortCigarName(box)}`);
+  const cigarKey = buildCigarNameKey(`${box.line} ${getShortCigarName(box)}`);
   const namedProfile =
-    index.byName.get(cigarKey) ??
-    index.byName.get(normalizeSearchText(box.cigarName));
+    index.byNameKey.get(cigarKey) ??
+    index.byNameKey.get(buildCigarNameKey(box.cigarName));
   return (
     namedProfile ?? {
       cigarKey,
+      registerCigarId: null,
       vitola: findVitolaInCigarName(box.cigarName),
       strength: null,
     }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,7 +6,6 @@ import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {ListContent} from '../../components/layout/ListContent';
 import {StackScreen} from '../../components/layout/StackScreen';
-import {ListRow, RowGroup} from '../../components/ListRow';
 import {SectionHeading} from '../../components/SectionHeading';
 import {EmptyState} from '../../components/states/EmptyState';
 import {ContentFallback} from '../../components/states/ContentFallback';
@@ -16,7 +14,6 @@ import {filterTastingsByCigar} from '../../domain/diary/cigarGroups';
 import {calculateAverageRating} from '../../domain/diary/statistics';
 import type {LoadState} from '../../hooks/content/loadState';
 import {useTastings} from '../../hooks/diary/useTastings';
-import {useRegisterCigarStock} from '../../hooks/humidor/useRegisterCigarStock';
 import {
   useRegisterCigar,
   useRegisterCigars,
@@ -28,37 +25,12 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useOpenTab} from '../../navigation/useOpenTab';
 import {TastingCard} from '../diary/components/TastingCard';
 import {formatAverageRating} from '../diary/diaryFormatting';
+import {CigarBoxRows} from './components/CigarBoxRows';
 import {CigarFactCards} from './components/CigarFactCards';
 import {CigarScaleCard} from './components/CigarScaleCard';
 import {MarkToggles} from './components/MarkToggles';
 
 const SKELETON_HEIGHTS = [140, 76, 140, 104];
-
-function StockRow({cigarId}: {cigarId: string}): ReactNode {
-  const {t} = useTranslation('register');
-  const openTab = useOpenTab();
-  const navigation = useNavigation();
-  const {stock, items} = useRegisterCigarStock(cigarId);
-
-  function openStock(): void {
-    const [item] = items;
-    if (item && items.length === 1) {
-      navigation.navigate('BoxDetail', {boxId: item.box.id});
-    } else {
-      openTab('Humidor');
-    }
-  }
-
-  return stock > 0 ? (
-    <RowGroup>
-      <ListRow
-        icon="box"
-        label={t('detail.stock', {count: stock})}
-        onPress={openStock}
-      />
-    </RowGroup>
-  ) : null;
-}
 
 function TastingsHeading({tastings}: {tastings: Tasting[]}): ReactNode {
   const {t} = useTranslation(['register', 'diary']);
@@ -102,7 +74,7 @@ function CigarDetail({
           <CigarScaleCard cigar={cigar} />
           <MarkToggles cigarId={cigar.id} />
           <CigarFactCards cigar={cigar} />
-          <StockRow cigarId={cigar.id} />
+          <CigarBoxRows cigarId={cigar.id} />
           <TastingsHeading tastings={tastings} />
         </>
       }

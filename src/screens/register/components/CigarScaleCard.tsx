@@ -43,18 +43,18 @@ function Ruler({
   return (
     <Svg width={width} height={RULER_HEIGHT}>
       <Path d={tickPath} stroke={colors.textSecondary} />
-      {range(DIVISION_COUNT).map(index => (
+      <SvgText {...labelProps} x={0}>
+        {t('length', {lengthMm: 0})}
+      </SvgText>
+      {range(1, DIVISION_COUNT + 1).map(index => (
         <SvgText
           key={index}
           {...labelProps}
           x={(index * width) / DIVISION_COUNT}
-          textAnchor={index === 0 ? 'start' : 'middle'}>
+          textAnchor={index === DIVISION_COUNT ? 'end' : 'middle'}>
           {String((index * lengthMm) / DIVISION_COUNT)}
         </SvgText>
       ))}
-      <SvgText {...labelProps} x={width} textAnchor="end">
-        {t('length', {lengthMm})}
-      </SvgText>
     </Svg>
   );
 }

@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {MARK_NAMES} from '../../../domain/register/marks';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {
   useCigarMarks,
   useToggleCigarMark,
@@ -14,6 +15,7 @@ export function MarkToggles({cigarId}: {cigarId: string}): ReactNode {
   const {t} = useTranslation('register', {keyPrefix: 'marks'});
   const mark = useCigarMarks().get(cigarId);
   const toggleAction = useToggleCigarMark(cigarId);
+  const widthClass = useIsNarrowWindow() ? 'flex-auto' : 'flex-1';
   return (
     <View className="flex-row gap-2">
       {MARK_NAMES.map(markName => {
@@ -26,7 +28,7 @@ export function MarkToggles({cigarId}: {cigarId: string}): ReactNode {
             aria-label={t(markName)}
             aria-checked={isChecked}
             onPress={() => toggleAction.run(markName)}
-            className={`flex-1 items-center gap-1 rounded-card px-1 py-3.5 active:opacity-70 ${isChecked ? 'bg-primary' : 'bg-surface'}`}>
+            className={`${widthClass} items-center gap-1 rounded-card px-1 py-3.5 active:opacity-70 ${isChecked ? 'bg-primary' : 'bg-surface'}`}>
             <Icon
               name={MARK_ICONS[markName]}
               color={color}

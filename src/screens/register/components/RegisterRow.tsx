@@ -74,7 +74,7 @@ export function RegisterRow({
         }
         className="pb-2.5 pt-3 active:opacity-60">
         <View className="flex-row gap-3">
-          <AppText variant="heading" numberOfLines={2} className="flex-1">
+          <AppText variant="heading" className="flex-1">
             {fullName}
           </AppText>
           <View className="flex-row gap-1 pt-1">
