@@ -2,7 +2,12 @@ import {uniq} from 'es-toolkit/array';
 import {range, sumBy} from 'es-toolkit/math';
 import type {Reading} from '../../models/reading';
 import {countLeadingMatches} from '../binarySearch';
-import {getRangeStatus, SAFE_RANGES, type Metric} from './safeRanges';
+import {
+  getRangeStatus,
+  SAFE_RANGES,
+  type Metric,
+  type RangeStatus,
+} from './safeRanges';
 
 const BUCKET_COUNT = 60;
 
@@ -67,21 +72,20 @@ function summarizeBucket(
 }
 
 function findOutliers(points: ChartPoint[], metric: Metric): ChartPoint[] {
-  const outliers: ChartPoint[] = [];
-  let previousStatus = 'inRange';
+  const runs: {status: RangeStatus; extreme: ChartPoint}[] = [];
   for (const point of points) {
     const status = getRangeStatus(metric, point.value);
-    if (status !== 'inRange') {
-      const extreme = (status === previousStatus && outliers.pop()) || point;
-      const isMoreExtreme =
-        status === 'high'
-          ? point.value > extreme.value
-          : point.value < extreme.value;
-      outliers.push(isMoreExtreme ? point : extreme);
+    const run = runs.at(-1);
+    if (run?.status !== status) {
+      runs.push({status, extreme: point});
+    } else if (
+      (status === 'high' && point.value > run.extreme.value) ||
+      (status === 'low' && point.value < run.extreme.value)
+    ) {
+      run.extreme = point;
     }
-    previousStatus = status;
   }
-  return outliers;
+  return runs.filter(run => run.status !== 'inRange').map(run => run.extreme);
 }
 
 /**

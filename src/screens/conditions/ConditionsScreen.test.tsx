@@ -29,7 +29,7 @@ describe('ConditionsScreen', () => {
   it('deletes a reading after a confirmation', async () => {
     const {user} = await renderReading();
 
-    await user.press(screen.getByRole('button', {name: /^Delete the reading/}));
+    await user.press(screen.getByRole('button', {name: /^18.5 °C/}));
     await user.press(screen.getByRole('button', {name: 'Delete reading'}));
 
     expect(await screen.findByText('Take a first reading')).toBeOnTheScreen();

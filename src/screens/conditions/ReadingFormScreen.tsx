@@ -2,28 +2,25 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {DateTimeInput} from '../../components/form/DateTimeInput';
 import {FieldRow} from '../../components/form/FieldRow';
 import {FormField} from '../../components/form/FormField';
 import {FormScreen} from '../../components/form/FormScreen';
-import {TextField} from '../../components/form/TextField';
-import {SAFE_RANGES} from '../../domain/conditions/safeRanges';
 import {useDiscardGuard} from '../../hooks/app/useDiscardGuard';
 import {useRecordAction} from '../../hooks/records/useRecordAction';
 import {generateId} from '../../services/ids';
 import {saveReading} from '../../services/readingService';
+import {MetricField} from './components/MetricField';
 import {readingFormSchema, type ReadingFormValues} from './readingForm';
 
-const METRIC_FIELDS = ['tempC', 'rh'] as const;
 const PICKER_MODES = ['date', 'time'] as const;
 
 export function ReadingFormScreen(): ReactNode {
   const {t} = useTranslation(['conditions', 'common']);
   // One id per form, so that a repeated save cannot create a second reading.
   const [id] = useState(() => generateId());
-  const {control, formState, handleSubmit} = useForm({
+  const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(readingFormSchema),
     defaultValues: {tempC: '', rh: '', at: Date.now()},
   });
@@ -44,25 +41,15 @@ export function ReadingFormScreen(): ReactNode {
           isBusy={saveAction.isRunning}
         />
       }>
-      {METRIC_FIELDS.map((metric, index) => (
-        <TextField
-          key={metric}
-          control={control}
-          name={metric}
-          label={t(`${metric}.name`)}
-          hint={t('form.safeRange', {
-            ...SAFE_RANGES[metric],
-            unit: t(`${metric}.unit`),
-          })}
-          inputMode="decimal"
-          autoFocus={index === 0}
-          suffix={
-            <AppText color="textSecondary" className="pr-4">
-              {t(`${metric}.unit`)}
-            </AppText>
-          }
-        />
-      ))}
+      <MetricField
+        control={control}
+        name="tempC"
+        autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('rh')}
+      />
+      <MetricField control={control} name="rh" enterKeyHint="done" />
       <Controller
         control={control}
         name="at"

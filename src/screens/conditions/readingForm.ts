@@ -15,4 +15,5 @@ export const readingFormSchema = z.object({
   }),
 });
 
+export type ReadingFormInput = z.input<typeof readingFormSchema>;
 export type ReadingFormValues = z.output<typeof readingFormSchema>;

@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect, Text as SvgText} from 'react-native-svg';
 import type {NumberRange} from '../../../constants/limits';
 import {FONT_FAMILIES} from '../../../constants/theme';
@@ -16,6 +16,7 @@ const HEIGHT = 128;
 const PLOT = {left: 28, top: 12, bottom: 96};
 const LINE_INSET = 8;
 const LABEL_SIZE = 11;
+const LABEL_MAX_FONT_SCALE = 1.4;
 const MARKER_RADIUS = 6;
 
 interface LineChartProps {
@@ -38,9 +39,12 @@ export function LineChart({
   const {colors} = useTheme();
   const today = useToday();
   const [width, setWidth] = useState(0);
+  // SVG text ignores the system's text size.
+  const {fontScale} = useWindowDimensions();
+  const labelSize = LABEL_SIZE * Math.min(fontScale, LABEL_MAX_FONT_SCALE);
   const minValue = Math.min(Math.floor(series.minValue), safeRange.min);
   const maxValue = Math.max(Math.ceil(series.maxValue), safeRange.max);
-  const latestPoint = series.points[series.points.length - 1];
+  const latestPoint = series.points.at(-1);
 
   function getX(at: number): number {
     const lineWidth = width - PLOT.left - 2 * LINE_INSET;
@@ -65,7 +69,7 @@ export function LineChart({
   const safeBounds = [safeRange.min, safeRange.max];
   const separateExtremes = [minValue, maxValue].filter(value =>
     safeBounds.every(
-      bound => Math.abs(getY(value) - getY(bound)) > LABEL_SIZE + 2,
+      bound => Math.abs(getY(value) - getY(bound)) > labelSize + 2,
     ),
   );
 
@@ -89,9 +93,9 @@ export function LineChart({
           <G
             fill={colors.textSecondary}
             fontFamily={FONT_FAMILIES.regular}
-            fontSize={LABEL_SIZE}>
+            fontSize={labelSize}>
             {[...safeBounds, ...separateExtremes].map(value => (
-              <SvgText key={value} x={0} y={getY(value) + LABEL_SIZE / 3}>
+              <SvgText key={value} x={0} y={getY(value) + labelSize / 3}>
                 {value}
               </SvgText>
             ))}

@@ -36,21 +36,19 @@ export function MetricCard({
 
   return (
     <Card className="gap-1">
-      <View
-        accessible
-        className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="max-w-full">
-          <AppText variant="overline">
-            {joinDetails(name, formatRelativeDay(latestReading.at, today))}
-          </AppText>
+      <View accessible>
+        <AppText variant="overline">
+          {joinDetails(name, formatRelativeDay(latestReading.at, today))}
+        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <View className="flex-row items-baseline gap-1">
             <AppText variant="display">
               {t('value', {value: latestValue})}
             </AppText>
             <AppText variant="caption">{unit}</AppText>
           </View>
+          <RangeBadge metric={metric} value={latestValue} />
         </View>
-        <RangeBadge metric={metric} value={latestValue} />
       </View>
       <LineChart
         series={series}

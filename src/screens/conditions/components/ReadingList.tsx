@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {CardSegment} from '../../../components/CardSegment';
 import {ListContent} from '../../../components/layout/ListContent';
+import {SectionHeading} from '../../../components/SectionHeading';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
@@ -57,6 +58,9 @@ export function ReadingList({readings}: {readings: Reading[]}): ReactNode {
                 latestReading={latestReading}
               />
             ))}
+          {latestReading && (
+            <SectionHeading title={t('list.title')} detail={t('list.hint')} />
+          )}
         </>
       }
       renderItem={({item: reading, index}) => (

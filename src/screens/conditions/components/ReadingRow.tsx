@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {IconButton} from '../../../components/IconButton';
 import {SyncMark} from '../../../components/SyncMark';
 import {listMetricsOutOfRange} from '../../../domain/conditions/safeRanges';
 import {useDeleteReading} from '../../../hooks/conditions/useDeleteReading';
@@ -22,25 +21,21 @@ export function ReadingRow({reading, today}: ReadingRowProps): ReactNode {
   const {id, tempC, rh, at} = reading;
   const time = `${formatRelativeDay(at, today)}, ${formatDate(at, 'time')}`;
   return (
-    <View className="-mr-2 flex-row items-center gap-1 py-2.5">
-      <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
-        <View className="max-w-full grow">
-          <AppText variant="bodyMedium">{t('reading', {tempC, rh})}</AppText>
-          <AppText variant="caption">{time}</AppText>
-          <SyncMark collection="readings" id={id} />
-        </View>
-        <View className="max-w-full flex-row flex-wrap gap-1.5">
-          {listMetricsOutOfRange(reading).map(metric => (
-            <RangeBadge key={metric} metric={metric} value={reading[metric]} />
-          ))}
-        </View>
+    <Pressable
+      role="button"
+      accessibilityHint={t('delete.confirm')}
+      onPress={() => deleteAction.run(reading)}
+      className="flex-row flex-wrap items-center gap-1.5 py-2.5 active:opacity-60">
+      <View className="max-w-full grow">
+        <AppText variant="bodyMedium">{t('reading', {tempC, rh})}</AppText>
+        <AppText variant="caption">{time}</AppText>
+        <SyncMark collection="readings" id={id} />
       </View>
-      <IconButton
-        variant="plain"
-        icon="trash"
-        label={t('delete.label', {time})}
-        onPress={() => deleteAction.run(reading)}
-      />
-    </View>
+      <View className="max-w-full flex-row flex-wrap gap-1.5">
+        {listMetricsOutOfRange(reading).map(metric => (
+          <RangeBadge key={metric} metric={metric} value={reading[metric]} />
+        ))}
+      </View>
+    </Pressable>
   );
 }
