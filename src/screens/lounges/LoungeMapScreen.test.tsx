@@ -39,6 +39,15 @@ describe('LoungeMapScreen', () => {
     expect(screen.getByLabelText('London: 1 lounge')).toBeSelected();
   });
 
+  it('returns from a located lounge to the whole map', async () => {
+    const {user} = await renderScreen('LoungeMap', {documents: {lounges}});
+    await user.press(await screen.findByText('Harcourt & Vane'));
+
+    await user.press(screen.getByRole('button', {name: 'Show all'}));
+
+    expect(screen.getByText('London +1')).toBeOnTheScreen();
+  });
+
   it('lists the other lounges when one document is malformed', async () => {
     const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
 

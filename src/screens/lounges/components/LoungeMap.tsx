@@ -101,6 +101,7 @@ export function LoungeMap({lounges, isOffline}: LoungeMapProps): ReactNode {
       <LoungeSheet
         lounges={lounges}
         selectedLounges={lounges.filter(lounge => selectedIds.has(lounge.id))}
+        canClearSelection={markers.some(marker => marker.isSelected)}
         collapsedHeight={sheetHeight}
         expandedHeight={height - headerBottom}
         onLocate={locateLounge}

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {joinDetails} from '../../../i18n/formatting';
 import type {Lounge} from '../../../models/lounge';
 import {DirectionsButton} from './DirectionsButton';
 
@@ -13,25 +12,24 @@ interface LoungeRowProps {
 
 export function LoungeRow({lounge, onPress}: LoungeRowProps): ReactNode {
   const {t} = useTranslation('lounges');
-  const details = joinDetails(lounge.city, lounge.hours);
+  const {city, name, hours, notes} = lounge;
   return (
-    <View className="gap-1.5 py-3.5">
+    <View className="gap-2 py-4">
       <View className="flex-row items-start gap-3">
         <Pressable
           role="button"
           accessibilityHint={t('locateHint')}
           onPress={onPress}
-          className="min-h-touch flex-1 justify-center active:opacity-60">
-          <AppText variant="heading">{lounge.name}</AppText>
-          {details ? <AppText variant="caption">{details}</AppText> : null}
+          className="min-h-touch flex-1 justify-center gap-0.5 active:opacity-60">
+          {city ? <AppText variant="overline">{city}</AppText> : null}
+          <AppText variant="heading">{name}</AppText>
+          {hours ? <AppText variant="captionMedium">{hours}</AppText> : null}
         </Pressable>
-        <DirectionsButton lounge={lounge} />
+        <View className="pt-2.5">
+          <DirectionsButton lounge={lounge} />
+        </View>
       </View>
-      {lounge.notes ? (
-        <AppText variant="caption" color="textPrimary">
-          {lounge.notes}
-        </AppText>
-      ) : null}
+      {notes ? <AppText variant="caption">{notes}</AppText> : null}
     </View>
   );
 }

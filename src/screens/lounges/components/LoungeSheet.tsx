@@ -4,7 +4,7 @@ import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Chip} from '../../../components/Chip';
+import {CaptionButton} from '../../../components/CaptionButton';
 import {Divider} from '../../../components/Divider';
 import {IconButton} from '../../../components/IconButton';
 import {useSheetStyles} from '../../../components/overlays/useSheetStyles';
@@ -18,6 +18,7 @@ interface LoungeSheetProps {
   lounges: Lounge[];
   /** If there are any, only these are listed. */
   selectedLounges: Lounge[];
+  canClearSelection: boolean;
   collapsedHeight: number;
   expandedHeight: number;
   onLocate: (lounge: Lounge) => void;
@@ -26,14 +27,13 @@ interface LoungeSheetProps {
 
 /** Decorative: the whole sheet can be dragged, and its header has a button for screen readers. */
 function SheetHandle(): ReactNode {
-  return (
-    <View className="mb-1 mt-3 h-1 w-10 self-center rounded-full bg-border" />
-  );
+  return <View className="mt-3 h-1 w-10 self-center rounded-full bg-border" />;
 }
 
 export function LoungeSheet({
   lounges,
   selectedLounges,
+  canClearSelection,
   collapsedHeight,
   expandedHeight,
   onLocate,
@@ -74,7 +74,8 @@ export function LoungeSheet({
       handleComponent={SheetHandle}>
       <View className="min-h-touch flex-row items-center gap-1 pl-5 pr-2.5">
         <AppText
-          variant="overline"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.4}
           role="heading"
           accessibilityLiveRegion="polite"
           className="flex-1 py-2">
@@ -82,13 +83,8 @@ export function LoungeSheet({
             ? t('selectedCount', {count: selectedLounges.length})
             : t('totalCount', {count: lounges.length})}
         </AppText>
-        {hasSelection && (
-          <Chip
-            role="button"
-            label={t('showAll')}
-            isSelected={false}
-            onPress={onClearSelection}
-          />
+        {canClearSelection && (
+          <CaptionButton label={t('showAll')} onPress={onClearSelection} />
         )}
         <IconButton
           variant="plain"
@@ -97,6 +93,7 @@ export function LoungeSheet({
           onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
         />
       </View>
+      <Divider />
       <BottomSheetFlatList
         // Each selection starts at the top of its list.
         key={selectedLounges[0]?.id}
