@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
+import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 
 const STEP_MINUTES = 15;
 const MAX_MINUTES = 180;
@@ -17,6 +18,8 @@ export function MinutesStepper({
   onChange,
 }: MinutesStepperProps): ReactNode {
   const {t} = useTranslation('pairings', {keyPrefix: 'criteria'});
+  const minutesText = t('minutes', {minutes});
+  useAnnouncement(minutesText);
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
@@ -25,11 +28,8 @@ export function MinutesStepper({
         isDisabled={minutes <= STEP_MINUTES}
         onPress={() => onChange(minutes - STEP_MINUTES)}
       />
-      <AppText
-        variant="heading"
-        accessibilityLiveRegion="polite"
-        className="flex-1 text-center">
-        {t('minutes', {minutes})}
+      <AppText variant="heading" className="flex-1 text-center">
+        {minutesText}
       </AppText>
       <IconButton
         icon="add"

@@ -9,6 +9,7 @@ import {Divider} from '../../../components/Divider';
 import {VitolaIllustration} from '../../../components/drawings/VitolaIllustration';
 import {HeroCard} from '../../../components/HeroCard';
 import type {Suggestion} from '../../../domain/pairings/suggestions';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 
 // At this scale the longest vitola, 235 mm, fits inside the card on a 320 pt screen.
@@ -72,6 +73,7 @@ export function SuggestionCard({
 }: SuggestionCardProps): ReactNode {
   const navigation = useNavigation();
   const reasons = useReasons(suggestion);
+  const isNarrow = useIsNarrowWindow();
   const {box} = suggestion.item;
   return (
     <Card
@@ -79,10 +81,10 @@ export function SuggestionCard({
       onPress={() => navigation.navigate('BoxDetail', {boxId: box.id})}>
       <View>
         <View className="flex-row items-center gap-3">
-          <AppText variant="heading" numberOfLines={2} className="flex-1">
+          <AppText variant="heading" numberOfLines={3} className="flex-1">
             {box.cigarName}
           </AppText>
-          {suggestion.vitola && (
+          {suggestion.vitola && !isNarrow && (
             <VitolaIllustration vitola={suggestion.vitola} pointsPerMm={0.5} />
           )}
         </View>
