@@ -68,9 +68,22 @@ test('box detail', async ({page}) => {
   await captureScreen(page, 'box-delete');
 });
 
+test('an ageing box and a finished box', async ({page}) => {
+  await signIn(page, SEED_LOGINS.collector);
+  await openBox(page, /^Siglo II/);
+  await captureScreen(page, 'box-ageing');
+  await pressButton(page, 'Back');
+  await page.getByRole('searchbox').fill('allones');
+  await pressButton(page, /^Ramón Allones/);
+  await captureScreen(page, 'box-finished');
+  await pressButton(page, 'Add');
+  await captureScreen(page, 'box-add-stock');
+});
+
 test('box form', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
   await openNewBoxForm(page);
+  await captureScreen(page, 'box-form-empty');
   await findField(page, 'Cigar').fill('Partagás Lusitanias');
   await findField(page, 'Line').fill('Partagás');
   await findField(page, 'Quantity').fill('25');
@@ -97,7 +110,7 @@ test('long names and a recount, offline', async ({page}) => {
   );
   await signIn(page, await createMemberWithRecords({boxes, ledger}));
   await openTab(page, 'Humidor');
-  await findText(page, 'Recount').waitFor();
+  await findText(page, 'Recount due').waitFor();
   await goOffline(page);
   await captureScreen(page, 'humidor-long-name-offline');
   await openBox(page, /^Shorts/);
@@ -125,12 +138,9 @@ test('conditions', async ({page}) => {
   await captureScreen(page, 'conditions');
   await page.getByRole('radio', {name: 'Year'}).click();
   await captureScreen(page, 'conditions-year');
-  await page.mouse.wheel(0, 600);
+  await page.mouse.wheel(0, 900);
   await captureScreen(page, 'conditions-readings');
-  await page
-    .getByRole('button', {name: /^Delete the reading/})
-    .nth(2)
-    .click();
+  await pressButton(page, /Too humid/);
   await captureScreen(page, 'reading-delete');
   await pressSheetButton(page, 'Cancel');
   await pressButton(page, 'Add a reading');

@@ -83,3 +83,16 @@ test('old readings, and two boxes ready on one date', async ({page}) => {
   await pressButton(page, /No. 4 · Partagás/);
   await captureScreen(page, 'ageing-calendar-date');
 });
+
+test('pairings after a failed coffee request', async ({page}) => {
+  await page.route(/getCoffeePairings$/, route => route.abort());
+  const records = buildHumidorRecords(
+    {},
+    {cigarName: 'Hoyo de Monterrey Epicure No. 2', readyOn: '2099-05-04'},
+  );
+  await signIn(page, await createMemberWithRecords(records));
+  await openTab(page, 'Humidor');
+  await pressButton(page, /^Pairings For/);
+  await findText(page, 'Look for coffee again').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'pairings-coffee-error');
+});

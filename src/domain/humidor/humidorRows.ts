@@ -2,6 +2,7 @@ import {partition} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
 import type {Box} from '../../models/box';
 import type {CalendarDate} from '../../models/fields';
+import {memoizeByIdentity} from '../memoizeByIdentity';
 import {normalizeSearchText} from '../search';
 import {isBoxReady, type InventoryItem} from './stock';
 
@@ -24,22 +25,10 @@ export interface HumidorTotals {
   readyBoxCount: number;
 }
 
-interface NormalizedNames {
-  line: string;
-  cigarName: string;
-}
-
-// Records are immutable, so each version is normalized once.
-const namesCache = new WeakMap<Box, NormalizedNames>();
-
-function getNormalizedNames(box: Box): NormalizedNames {
-  const names = namesCache.get(box) ?? {
-    line: normalizeSearchText(box.line),
-    cigarName: normalizeSearchText(box.cigarName),
-  };
-  namesCache.set(box, names);
-  return names;
-}
+const getNormalizedNames = memoizeByIdentity((box: Box) => ({
+  line: normalizeSearchText(box.line),
+  cigarName: normalizeSearchText(box.cigarName),
+}));
 
 function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);

@@ -49,3 +49,8 @@ export function buildLedgerRows(boxEntries: LedgerEntry[]): LedgerRow[] {
   }
   return rows.reverse();
 }
+
+/** Returns the count of the oldest addition. It differs from the box's `quantity` once the opening entry is undone. */
+export function findPurchasedCount(rows: LedgerRow[]): number | undefined {
+  return rows.filter(row => row.entry.direction === 'in').at(-1)?.entry.count;
+}

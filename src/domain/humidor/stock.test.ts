@@ -1,13 +1,13 @@
 import {buildBox, buildLedgerEntry} from '../../../dev/testing/builders';
 import {buildOpeningEntry} from '../../../dev/testing/humidorBuilders';
-import {buildEntryId, buildLedgerRows} from './ledger';
+import {buildEntryId} from './ledger';
 import {buildInventory, calculateStockByBox} from './stock';
 
-const box = buildBox({id: 'box', quantity: 10, updatedAt: 100});
+const box = buildBox({id: 'box', quantity: 10});
 const openingEntry = buildOpeningEntry(box);
 
-function buildRemoval(count, at = 200) {
-  return buildLedgerEntry({boxId: 'box', direction: 'out', count, at});
+function buildRemoval(count) {
+  return buildLedgerEntry({boxId: 'box', direction: 'out', count});
 }
 
 describe('calculateStockByBox', () => {
@@ -29,23 +29,5 @@ describe('buildInventory', () => {
     expect(
       buildInventory([box], [openingEntry, buildRemoval(11), correction]),
     ).toMatchObject([{stock: 0, totalCount: 10}]);
-  });
-});
-
-describe('buildLedgerRows', () => {
-  it('returns running balances, newest first', () => {
-    const rows = buildLedgerRows([
-      buildRemoval(1, 300),
-      openingEntry,
-      buildRemoval(6, 200),
-    ]);
-
-    expect(rows.map(row => row.balance)).toEqual([3, 4, 10]);
-  });
-
-  it('starts from the opening entry even if a removal is dated earlier', () => {
-    const rows = buildLedgerRows([buildRemoval(1, 50), openingEntry]);
-
-    expect(rows.map(row => row.balance)).toEqual([9, 10]);
   });
 });

@@ -3,25 +3,26 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
 import {CardSegment} from '../../components/CardSegment';
 import {ListContent} from '../../components/layout/ListContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {SectionHeading} from '../../components/SectionHeading';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {buildLedgerRows} from '../../domain/humidor/ledger';
+import {buildLedgerRows, findPurchasedCount} from '../../domain/humidor/ledger';
+import {getCigarProfile} from '../../domain/pairings/cigarProfile';
 import {useDeleteBox} from '../../hooks/humidor/useDeleteBox';
 import {useInventoryItem} from '../../hooks/humidor/useInventory';
+import {useProfileIndex} from '../../hooks/pairings/useProfileIndex';
 import {useRecords} from '../../hooks/records/useRecords';
 import {useRecordsLoadState} from '../../hooks/records/useSync';
 import type {ScreenProps} from '../../navigation/routes';
+import {RegisterLinkRow} from '../register/components/RegisterLinkRow';
 import {BoxMenu} from './components/BoxMenu';
 import {BoxOverview} from './components/BoxOverview';
 import {LedgerEntryRow} from './components/LedgerEntryRow';
 import {MissingBoxScreen} from './components/MissingBoxScreen';
 import {PurchaseCard} from './components/PurchaseCard';
-import type {StockOperation} from './stockForm';
+import {StockButtons} from './components/StockButtons';
 
 export function BoxDetailScreen({
   route,
@@ -32,6 +33,7 @@ export function BoxDetailScreen({
   const {isOffline, refresh} = useRecordsLoadState();
   const isFocused = useIsFocused();
   const item = useInventoryItem(boxId);
+  const profileIndex = useProfileIndex();
   const ledgerEntries = useRecords('ledger');
   const ledgerRows = useMemo(
     () => buildLedgerRows(ledgerEntries.filter(entry => entry.boxId === boxId)),
@@ -39,35 +41,17 @@ export function BoxDetailScreen({
   );
   const deleteAction = useDeleteBox(navigation.goBack);
 
-  function openStockForm(operation: StockOperation): void {
-    navigation.navigate('StockForm', {boxId, operation});
-  }
-
   if (!item) {
     // After a deletion, the screen stays visible during the back transition.
     const isClosing = deleteAction.isRunning || !isFocused;
     return isClosing ? null : <MissingBoxScreen />;
   }
-  const {box, stock, isRecountNeeded} = item;
+  const {box} = item;
+  const {registerCigarId} = getCigarProfile(box, profileIndex);
   return (
     <StackScreen
       action={<BoxMenu boxId={boxId} onDelete={() => deleteAction.run(box)} />}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label={t('stockForm.add.title')}
-            // A negative balance would absorb part of the addition.
-            isDisabled={isRecountNeeded}
-            onPress={() => openStockForm('add')}
-          />
-          <Button
-            label={t('stockForm.remove.title')}
-            isDisabled={stock === 0}
-            onPress={() => openStockForm('remove')}
-          />
-        </ButtonRow>
-      }>
+      footer={<StockButtons item={item} />}>
       <ListContent
         data={ledgerRows}
         keyExtractor={row => row.entry.id}
@@ -94,7 +78,12 @@ export function BoxDetailScreen({
         )}
         ListFooterComponent={
           <View className="gap-3">
-            <PurchaseCard box={box} />
+            <SectionHeading title={t('detail.purchase')} />
+            <PurchaseCard
+              box={box}
+              purchasedCount={findPurchasedCount(ledgerRows)}
+            />
+            <RegisterLinkRow cigarId={registerCigarId} />
             {box.decoded.year !== null && (
               <AppText variant="caption" className="text-center">
                 {t('code.credits')}

@@ -34,10 +34,15 @@ export function StockFormScreen({route}: ScreenProps<'StockForm'>): ReactNode {
       note: '',
     },
   });
-  const closeForm = useDiscardGuard(form.formState.dirtyFields.note === true);
+  const closeForm = useDiscardGuard(
+    form.formState.dirtyFields.note === true && item !== undefined,
+  );
 
   function showSaveError(error: unknown): void {
-    if (hasErrorCode(error, 'insufficientStock')) {
+    if (
+      hasErrorCode(error, 'insufficientStock') ||
+      hasErrorCode(error, 'recountTooLarge')
+    ) {
       const message = describeError(error);
       form.setError('count', {message}, {shouldFocus: true});
     } else {
@@ -81,7 +86,11 @@ export function StockFormScreen({route}: ScreenProps<'StockForm'>): ReactNode {
           control={form.control}
           name="tastingId"
           render={({field}) => (
-            <TastingLinkField value={field.value} onChange={field.onChange} />
+            <TastingLinkField
+              cigarName={item.box.cigarName}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
       )}

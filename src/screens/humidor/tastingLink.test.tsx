@@ -32,6 +32,22 @@ it('Take out links the chosen tasting', async () => {
   expect(session.records.listRecords('tastings')[0].boxId).toBe('box');
 });
 
+it("Take out offers the tastings of the box's cigar first", async () => {
+  const tastings = [
+    buildTasting({cigarName: 'Reyes', takenAt: 2000}),
+    buildTasting({cigarName: 'partagas d4', takenAt: 1000}),
+  ];
+  const {user} = await renderScreen('StockForm', {
+    params: {boxId: 'box', operation: 'remove'},
+    records: {boxes, ledger, tastings},
+  });
+
+  await user.press(screen.getByText('Not linked to a tasting'));
+
+  const [firstOption] = screen.getAllByRole('radio', {name: /Reyes|d4/});
+  expect(firstOption).toHaveTextContent(/^partagas d4/);
+});
+
 describe('deleting a linked tasting', () => {
   it.each([
     ['Delete and put it back', {tastingCount: 0, stock: 10}],

@@ -4,10 +4,10 @@ import {AppText} from '../../../components/AppText';
 import {DateTile} from '../../../components/DateTile';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {calculateAgeingProgress} from '../../../domain/humidor/ageing';
-import {joinDetails} from '../../../i18n/formatting';
 import type {Box} from '../../../models/box';
 import type {CalendarDate} from '../../../models/fields';
 import {describeReadiness} from '../humidorText';
+import {BoxCaption} from './BoxCaption';
 
 interface AgeingBoxRowProps {
   box: Box;
@@ -26,13 +26,16 @@ export function AgeingBoxRow({
       onPress={onPress}
       className="flex-row items-center gap-3 py-3 active:opacity-60">
       <DateTile date={box.readyOn} />
-      <View className="flex-1">
-        <AppText variant="heading" numberOfLines={2}>
-          {box.cigarName}
-        </AppText>
-        <AppText variant="caption" numberOfLines={2} className="mb-2">
-          {joinDetails(describeReadiness(box, today), box.location)}
-        </AppText>
+      <View className="flex-1 gap-1.5">
+        <View>
+          <AppText variant="heading" numberOfLines={3}>
+            {box.cigarName}
+          </AppText>
+          <BoxCaption
+            text={describeReadiness(box, today)}
+            location={box.location}
+          />
+        </View>
         <ProgressBar fraction={calculateAgeingProgress(box, today)} />
       </View>
     </Pressable>

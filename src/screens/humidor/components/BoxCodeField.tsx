@@ -7,6 +7,7 @@ import {TextField} from '../../../components/form/TextField';
 import {Icon} from '../../../components/Icon';
 import type {IconName} from '../../../components/icons';
 import {getBoxingDay, parseBoxCode} from '../../../domain/humidor/boxCode';
+import {useAnnouncement} from '../../../hooks/app/useAnnouncement';
 import {useToday} from '../../../hooks/app/useClock';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
 import type {BoxFormInput} from '../boxForm';
@@ -22,11 +23,9 @@ interface DecodeResultProps {
 }
 
 function DecodeResult({icon, title, detail}: DecodeResultProps): ReactNode {
+  useAnnouncement(title);
   return (
-    <View
-      accessible
-      aria-live="polite"
-      className="flex-row items-center gap-1.5">
+    <View accessible className="flex-row items-center gap-1.5">
       <Icon name={icon} size={17} isFilled />
       <View className="flex-1">
         <AppText variant="label">{title}</AppText>

@@ -9,8 +9,9 @@ import {SyncMark} from '../../../components/SyncMark';
 import {findBoxingDay} from '../../../domain/humidor/ageing';
 import {getShortCigarName} from '../../../domain/humidor/boxNames';
 import type {BoxRow} from '../../../domain/humidor/humidorRows';
-import {formatDate, joinDetails} from '../../../i18n/formatting';
+import {formatDate} from '../../../i18n/formatting';
 import type {CalendarDate} from '../../../models/fields';
+import {BoxCaption} from './BoxCaption';
 import {BoxStatusBadge} from './BoxStatusBadge';
 
 interface BoxListRowProps {
@@ -38,15 +39,13 @@ export function BoxListRow({row, today}: BoxListRowProps): ReactNode {
           <View className="flex-row flex-wrap items-start gap-x-3">
             <AppText
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
               className="min-w-[52%] flex-1">
               {isFinished ? box.cigarName : getShortCigarName(box)}
             </AppText>
             {!isFinished && <BoxStatusBadge item={row.item} today={today} />}
           </View>
-          <AppText variant="caption" numberOfLines={2}>
-            {joinDetails(dateText, box.location)}
-          </AppText>
+          <BoxCaption text={dateText} location={box.location} />
         </View>
         {!isFinished && (
           <View className="flex-row items-center gap-3">

@@ -35,20 +35,7 @@ export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
         </AppText>
         <SyncMark collection="boxes" id={box.id} />
       </View>
-      {isRecountNeeded && (
-        <Notice message={t('stock.recountNeeded')}>
-          <Button
-            isCompact
-            label={t('stockForm.recount.title')}
-            onPress={() =>
-              navigation.navigate('StockForm', {
-                boxId: box.id,
-                operation: 'recount',
-              })
-            }
-          />
-        </Notice>
-      )}
+      {isRecountNeeded && <Notice message={t('stock.recountNeeded')} />}
       <StockCard item={item}>
         {stock > 0 && (
           <Button

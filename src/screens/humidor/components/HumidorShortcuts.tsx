@@ -9,6 +9,7 @@ import type {IconName} from '../../../components/icons';
 import {listMetricsOutOfRange} from '../../../domain/conditions/safeRanges';
 import {findNextReadyBox} from '../../../domain/humidor/ageing';
 import {useToday} from '../../../hooks/app/useClock';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {useAgeingSchedule} from '../../../hooks/humidor/useAgeingSchedule';
 import {useRecords} from '../../../hooks/records/useRecords';
 import {formatDate} from '../../../i18n/formatting';
@@ -22,11 +23,12 @@ interface ShortcutProps {
 
 function Shortcut({icon, label, detail, routeName}: ShortcutProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       role="button"
       onPress={() => navigation.navigate(routeName)}
-      className="min-w-[28%] grow rounded-card bg-surface py-3 pl-3 pr-1 active:opacity-70">
+      className={`min-w-[28%] grow rounded-card bg-surface py-3 active:opacity-70 ${isNarrow ? 'items-center px-1.5' : 'px-3'}`}>
       <Icon name={icon} size={20} isFilled />
       <AppText variant="label" className="pt-1.5">
         {label}

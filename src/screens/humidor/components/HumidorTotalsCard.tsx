@@ -20,7 +20,7 @@ export function HumidorTotalsCard({
   return (
     <HeroCard
       decoration={
-        <View className="absolute inset-y-0 -right-28 justify-center">
+        <View className="absolute inset-y-0 left-[62%] justify-center">
           <GuillochePattern size={250} />
         </View>
       }>
@@ -29,7 +29,7 @@ export function HumidorTotalsCard({
         {TOTAL_NAMES.map(name => (
           <View key={name} accessible className="min-w-[31%] pr-3">
             <AppText variant="display">{totals[name]}</AppText>
-            <AppText variant="overline">
+            <AppText variant="overline" maxFontSizeMultiplier={1.5}>
               {t(name, {count: totals[name]})}
             </AppText>
           </View>

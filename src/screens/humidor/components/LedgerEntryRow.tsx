@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {SyncMark} from '../../../components/SyncMark';
 import {getEntryKind, type LedgerRow} from '../../../domain/humidor/ledger';
+import {useIsNarrowWindow} from '../../../hooks/app/useIsNarrowWindow';
 import {useUndoLedgerEntry} from '../../../hooks/humidor/useUndoLedgerEntry';
 import {useRecord} from '../../../hooks/records/useRecords';
 import {formatDate, joinDetails} from '../../../i18n/formatting';
@@ -22,12 +23,20 @@ export function LedgerEntryRow({
   const {t} = useTranslation('humidor');
   const tasting = useRecord('tastings', entry.tastingId);
   const undoAction = useUndoLedgerEntry();
+  const isNarrow = useIsNarrowWindow();
   const kind = getEntryKind(entry);
   const isAddition = entry.direction === 'in';
   const title =
     kind === 'manual'
       ? (entry.note ?? t(`ledger.${entry.direction}`))
       : joinDetails(t(`ledger.${kind}`), entry.note ?? tasting?.place);
+  const dateText = formatDate(
+    kind === 'opening' ? purchasedOn : entry.at,
+    'dayMonthYear',
+  );
+  const balanceText = t(balance < 0 ? 'ledger.shortfall' : 'stock.left', {
+    count: Math.abs(balance),
+  });
 
   return (
     <Pressable
@@ -47,18 +56,11 @@ export function LedgerEntryRow({
       <View className="flex-1">
         <AppText variant="bodyMedium">{title}</AppText>
         <AppText variant="caption">
-          {formatDate(
-            kind === 'opening' ? purchasedOn : entry.at,
-            'dayMonthYear',
-          )}
+          {isNarrow ? joinDetails(dateText, balanceText) : dateText}
         </AppText>
         <SyncMark collection="ledger" id={entry.id} />
       </View>
-      <AppText variant="caption">
-        {t(balance < 0 ? 'ledger.shortfall' : 'stock.left', {
-          count: Math.abs(balance),
-        })}
-      </AppText>
+      {!isNarrow && <AppText variant="caption">{balanceText}</AppText>}
     </Pressable>
   );
 }

@@ -15,9 +15,17 @@ function Detail({label, value}: {label: string; value: string}): ReactNode {
   );
 }
 
-export function PurchaseCard({box}: {box: Box}): ReactNode {
+interface PurchaseCardProps {
+  box: Box;
+  purchasedCount: number | undefined;
+}
+
+export function PurchaseCard({
+  box,
+  purchasedCount = box.quantity,
+}: PurchaseCardProps): ReactNode {
   const {t} = useTranslation('humidor', {keyPrefix: 'detail'});
-  const {purchasedOn, readyOn, price, quantity} = box;
+  const {purchasedOn, readyOn, price} = box;
   return (
     <Card>
       <View className="flex-row flex-wrap gap-y-3">
@@ -34,7 +42,7 @@ export function PurchaseCard({box}: {box: Box}): ReactNode {
             <Detail label={t('price')} value={t('amount', {amount: price})} />
             <Detail
               label={t('unitPrice')}
-              value={t('amount', {amount: price / quantity})}
+              value={t('amount', {amount: price / purchasedCount})}
             />
           </>
         )}
