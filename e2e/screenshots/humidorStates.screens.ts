@@ -14,7 +14,11 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
-import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
+import {
+  blockFirestore,
+  disableRequestTimeouts,
+  redirectQueries,
+} from '../support/firestoreRoutes';
 import {createMemberWithRecords, openBox} from '../support/humidorActions';
 
 test('empty humidor', async ({page}) => {
@@ -32,6 +36,7 @@ test('empty humidor', async ({page}) => {
 
 test('humidor before the first sync', async ({page}) => {
   await blockFirestore(page);
+  await disableRequestTimeouts(page);
   await signIn(page, SEED_LOGINS.newMember);
   await openTab(page, 'Humidor');
   await captureScreen(page, 'humidor-loading');

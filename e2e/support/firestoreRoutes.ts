@@ -20,3 +20,12 @@ export async function redirectQueries(
     }),
   );
 }
+
+/** Drops the page's timers of 5 s or more, so that a blocked request stays in its loading state. */
+export async function disableRequestTimeouts(page: Page) {
+  await page.addInitScript(() => {
+    const setTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...timerArguments) =>
+      delayMs >= 5000 ? 0 : setTimer(callback, delayMs, ...timerArguments);
+  });
+}
