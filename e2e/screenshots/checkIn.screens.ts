@@ -20,6 +20,7 @@ import {
   openGathering,
   openPassScanner,
   scanCode,
+  selectScannedGathering,
 } from '../support/gatheringActions';
 import {test} from '../support/test';
 
@@ -28,12 +29,12 @@ const LONG_NAME =
 
 test.afterEach(() => deleteTestGatherings());
 
-async function createDoorGathering(title: string) {
+async function createGatheringWithAttendees(title: string) {
   const longNameMember = await createTestMember({
     displayName: LONG_NAME,
     seatNumber: null,
   });
-  return createTestGathering(
+  const gathering = await createTestGathering(
     {title, capacity: 5},
     buildAttendees({
       guest0: 'going',
@@ -45,6 +46,7 @@ async function createDoorGathering(title: string) {
       guest5: 'waitlisted',
     }),
   );
+  return {gathering, longNameMemberId: longNameMember.id};
 }
 
 async function captureScan(page: Page, code: string, name: string) {
@@ -79,11 +81,21 @@ test('camera states', async ({page}) => {
 });
 
 test('scan results', async ({page}) => {
-  const gathering = await createDoorGathering('The Harvest Supper');
+  const {gathering, longNameMemberId} =
+    await createGatheringWithAttendees('The Harvest Supper');
   const code = buildSeedPassCode(gathering.id, 'guest0');
   await signIn(page, SEED_LOGINS.staff);
   await openPassScanner(page, gathering);
   await captureScreen(page, 'door-scan');
+  const pendingRoute = new Promise<Route>(resolve =>
+    page.route(/checkInMember/, resolve, {times: 1}),
+  );
+  await scanCode(page, buildSeedPassCode(gathering.id, longNameMemberId));
+  await captureScreen(page, 'door-scan-pending');
+  await (await pendingRoute).continue();
+  await findText(page, 'Scan next').waitFor();
+  await captureScreen(page, 'door-scan-long-name');
+  await pressButton(page, 'Scan next');
   await captureScan(page, code, 'door-scan-checked-in');
   await captureScan(page, code, 'door-scan-repeated');
   await captureScan(
@@ -98,11 +110,15 @@ test('scan results', async ({page}) => {
   await pressButton(page, 'Scan next');
   await goOffline(page);
   await captureScan(page, code, 'door-scan-offline');
+  await selectScannedGathering(page, {title: 'Rum and Robustos'});
+  await captureScreen(page, 'door-scan-not-open');
 });
 
 test('attendee list', async ({page}) => {
-  const gathering = await createDoorGathering('The Founders’ Dinner');
-  const emptyGathering = await createTestGathering();
+  const {gathering} = await createGatheringWithAttendees(
+    'The Founders’ Dinner',
+  );
+  const emptyGathering = await createTestGathering({title: 'The Summer Party'});
   await signIn(page, SEED_LOGINS.staff);
   await openGathering(page, emptyGathering);
   const pendingRoute = new Promise<Route>(resolve =>
@@ -129,4 +145,7 @@ test('attendee list', async ({page}) => {
   await page.getByRole('searchbox').fill('lin');
   await pressButton(page, 'Remove Henrik Lindqvist');
   await captureScreen(page, 'guest-list-removal');
+  await pressSheetButton(page, 'Cancel');
+  await goOffline(page);
+  await captureScreen(page, 'guest-list-offline');
 });

@@ -1,5 +1,8 @@
 import {adminFirestore} from '../../dev/backend/emulatorAdmin';
-import {writeServerDocuments} from '../../dev/backend/serverData';
+import {
+  writeServerDocuments,
+  writeServerRecords,
+} from '../../dev/backend/serverData';
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {
   buildAcademyModule,
@@ -8,6 +11,7 @@ import {
   buildLounge,
 } from '../../dev/testing/clubBuilders';
 import {createTestMember} from '../../dev/testing/testMembers';
+import {buildProgressId} from '../../src/services/lessonProgressService';
 import {
   findText,
   goOffline,
@@ -59,6 +63,25 @@ test('a lesson completed offline', async ({page}) => {
   await captureScreen(page, 'lesson-complete-offline');
 });
 
+test('a completed academy', async ({page}) => {
+  const member = await createTestMember();
+  const lessons = await adminFirestore.collection('lessons').listDocuments();
+  await writeServerRecords(
+    member.id,
+    'progress',
+    lessons.map(({id: lessonId}) => ({
+      id: buildProgressId(member.id, lessonId),
+      lessonId,
+      completedAt: Date.now(),
+      updatedAt: Date.now(),
+    })),
+  );
+  await signIn(page, member);
+  await openMenuRow(page, 'Academy');
+  await findText(page, 'Every lesson read').waitFor();
+  await captureScreen(page, 'academy-complete');
+});
+
 test('letters', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
   await openMenuRow(page, 'Letters');
@@ -69,6 +92,8 @@ test('letters', async ({page}) => {
   await captureScreen(page, 'letter');
   await pressButton(page, 'Back');
   await captureScreen(page, 'letters');
+  await goOffline(page);
+  await captureScreen(page, 'letters-offline');
 });
 
 // One line with escaped line breaks, as staff enter it in the console.

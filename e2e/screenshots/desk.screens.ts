@@ -44,6 +44,11 @@ test('new desk request', async ({page}) => {
   await captureScreen(page, 'desk-new');
   await pressButton(page, 'Send to the desk');
   await captureScreen(page, 'desk-new-invalid');
+  await findField(page, 'Subject').fill('A locker');
+  await findField(page, 'Message').fill('Is one free from March?');
+  await goOffline(page);
+  await pressButton(page, 'Send to the desk');
+  await captureScreen(page, 'desk-new-offline');
 });
 
 test('desk inbox', async ({page}) => {

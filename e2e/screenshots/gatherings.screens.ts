@@ -23,6 +23,8 @@ import {test} from '../support/test';
 const LONG_NAME =
   'An Evening in Honour of the Rollers, Blenders and Growers of the Vuelta Abajo, with Their Families and Their Old Friends';
 
+// The later tests add gatherings, which the earlier ones must not see.
+test.describe.configure({mode: 'default'});
 test.afterEach(() => deleteTestGatherings());
 
 async function captureGathering(page: Page, title: string, name: string) {
@@ -40,11 +42,17 @@ test('gathering list', async ({page}) => {
   await pressButton(page, 'Past gatherings');
   await page.mouse.wheel(0, 2000);
   await captureScreen(page, 'gatherings-past');
+  await pressButton(page, /The Blind Tasting/);
+  await captureScreen(page, 'gathering-ended');
+  await pressButton(page, 'Back');
   await page.getByRole('radio', {name: 'Month'}).click();
   await captureScreen(page, 'gatherings-month');
   await goOffline(page);
   await pressButton(page, 'Next month');
   await captureScreen(page, 'gatherings-month-offline');
+  await page.getByRole('button', {name: 'Next month'}).click({clickCount: 3});
+  await findText(page, /^No gatherings in/).waitFor();
+  await captureScreen(page, 'gatherings-month-empty');
 });
 
 test('gathering detail and pass', async ({page}) => {
@@ -76,7 +84,7 @@ test('long names and pass states', async ({page}) => {
     buildAttendees({[member.id]: 'checked_in'}),
   );
   const laterGathering = await createTestGathering(
-    {startsAt: Date.now() + 9 * millisecondsInDay},
+    {title: 'The Spring Auction', startsAt: Date.now() + 9 * millisecondsInDay},
     buildAttendees({[member.id]: 'going'}),
   );
   await signIn(page, member);
@@ -106,4 +114,23 @@ test('long names and pass states', async ({page}) => {
   await deleteTestGatherings();
   await findText(page, 'Gathering not found').waitFor();
   await captureScreen(page, 'gathering-missing');
+});
+
+test('a full multi-day gathering', async ({page}) => {
+  const startsAt = Date.now() + 12 * millisecondsInDay;
+  const gathering = await createTestGathering(
+    {
+      title: 'A Weekend in Jerez',
+      startsAt,
+      endsAt: startsAt + 2 * millisecondsInDay,
+      venue: '',
+      capacity: 1,
+    },
+    buildAttendees({guest0: 'going'}),
+  );
+  await signIn(page, await createTestMember({role: 'staff'}));
+  await openGathering(page, gathering);
+  await captureScreen(page, 'gathering-multi-day-full');
+  await goOffline(page);
+  await captureScreen(page, 'gathering-offline');
 });

@@ -15,7 +15,10 @@ export function pressReply(page: Page, name: 'Going' | 'Not going') {
   return page.getByRole('radio', {name, exact: true}).click();
 }
 
-async function selectScannedGathering(page: Page, {title}: Gathering) {
+export async function selectScannedGathering(
+  page: Page,
+  {title}: {title: string},
+) {
   await pressButton(page, /^Change gathering/);
   await page.getByRole('radio', {name: title}).click();
   await page.getByRole('dialog').waitFor({state: 'hidden'});
