@@ -14,10 +14,10 @@ import {
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
 import {
+  captureScrolledScreen,
   LONG_CIGAR_NAME,
   LONG_LINE,
   openTestDiary,
-  scrollToText,
   setScore,
   shareCardImage,
 } from '../support/diaryActions';
@@ -45,16 +45,18 @@ test('diary, detail and statistics', async ({page}) => {
     .click();
   await findText(page, 'See it in the register').waitFor();
   await captureScreen(page, 'tasting-detail');
-  await scrollToText(page, 'Draw');
-  await captureScreen(page, 'tasting-detail-scrolled');
+  await captureScrolledScreen(page, 'tasting-detail-scrolled', 'III');
   await captureShareCard(page, 'share-card');
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').fill('davidoff');
   await captureScreen(page, 'diary-no-results');
   await pressButton(page, 'Diary in numbers');
   await captureScreen(page, 'statistics');
-  await scrollToText(page, 'Most-used flavours');
-  await captureScreen(page, 'statistics-scrolled');
+  await captureScrolledScreen(
+    page,
+    'statistics-scrolled',
+    'Most-used flavours',
+  );
 });
 
 test('quick entry', async ({page}) => {
@@ -80,13 +82,10 @@ test('full tasting', async ({page}) => {
   await pressButton(page, 'Edit');
   await findField(page, 'Vitola').waitFor();
   await captureScreen(page, 'tasting-form');
-  await scrollToText(page, 'The smoke');
-  await captureScreen(page, 'tasting-form-thirds');
+  await captureScrolledScreen(page, 'tasting-form-thirds', 'The smoke');
   await page.getByRole('radio', {name: 'Sweet'}).click();
-  await scrollToText(page, 'Flavours');
-  await captureScreen(page, 'tasting-form-flavours');
-  await scrollToText(page, 'The verdict');
-  await captureScreen(page, 'tasting-form-scores');
+  await captureScrolledScreen(page, 'tasting-form-flavours', 'Flavours');
+  await captureScrolledScreen(page, 'tasting-form-scores', 'The verdict');
 });
 
 test('draft and invalid tasting', async ({page}) => {
@@ -98,8 +97,11 @@ test('draft and invalid tasting', async ({page}) => {
   await pressButton(page, 'Save');
   await findText(page, 'Name the cigar.').waitFor();
   await captureScreen(page, 'tasting-form-invalid');
-  await scrollToText(page, 'The verdict');
-  await captureScreen(page, 'tasting-form-invalid-scores');
+  await captureScrolledScreen(
+    page,
+    'tasting-form-invalid-scores',
+    'The verdict',
+  );
   await findField(page, 'Cigar').fill('Trinidad Fundadores');
   await pressButton(page, 'Back');
   await captureScreen(page, 'diary-draft');
@@ -139,6 +141,11 @@ test('empty diary', async ({page}) => {
   await findText(page, 'Log your first tasting').waitFor();
   await goOffline(page);
   await captureScreen(page, 'diary-empty-offline');
+  await pressButton(page, 'Quick entry');
+  await pressButton(page, 'Save');
+  await findText(page, 'Name the cigar.').waitFor();
+  await captureScreen(page, 'quick-entry-invalid');
+  await pressButton(page, 'Back');
   await saveQuickEntry(page, 'Ramón Allones Specially Selected');
   await captureScreen(page, 'diary-pending');
   await pressButton(page, 'Diary in numbers');

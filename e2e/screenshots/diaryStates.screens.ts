@@ -41,6 +41,16 @@ test('diary and register before the first download', async ({page}) => {
   await captureScreen(page, 'home-no-cache');
 });
 
+test('failed first sync', async ({page}) => {
+  // The rules deny an unlisted collection.
+  await redirectQueries(page, /tastings/, 'unlisted');
+  await openTestDiary(page);
+  await findText(page, 'Could not load your diary').waitFor();
+  await captureScreen(page, 'diary-error');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home-error');
+});
+
 test('tasting deleted on another phone', async ({page}) => {
   const tasting = buildTasting({cigarName: 'Farm roll'});
   const member = await openTestDiary(page, [tasting]);

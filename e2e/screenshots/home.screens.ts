@@ -1,6 +1,7 @@
 import {SEED_LOGINS} from '../../dev/seed/logins';
 import {buildTasting} from '../../dev/testing/builders';
 import {buildHumidorRecords} from '../../dev/testing/humidorBuilders';
+import {createTestMember} from '../../dev/testing/testMembers';
 import {
   findField,
   findText,
@@ -11,9 +12,9 @@ import {
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
 import {
+  captureScrolledScreen,
   LONG_CIGAR_NAME,
   LONG_LINE,
-  scrollToText,
 } from '../support/diaryActions';
 import {createMemberWithRecords} from '../support/humidorActions';
 import {test} from '../support/test';
@@ -23,8 +24,7 @@ test('home and menu of a collector', async ({page}) => {
   await findText(page, /Last tasting/).waitFor();
   await findText(page, 'Ready today').waitFor();
   await captureScreen(page, 'home');
-  await scrollToText(page, 'Ready today');
-  await captureScreen(page, 'home-scrolled');
+  await captureScrolledScreen(page, 'home-scrolled', /Last tasting/);
   await pressButton(page, 'Open menu');
   await captureScreen(page, 'menu');
 });
@@ -35,6 +35,12 @@ test('menu of staff', async ({page}) => {
   await captureScreen(page, 'menu-staff');
 });
 
+test('menu with a three-digit seat', async ({page}) => {
+  await signIn(page, await createTestMember({seatNumber: '288'}));
+  await pressButton(page, 'Open menu');
+  await captureScreen(page, 'menu-long-seat');
+});
+
 test('home with long names and a draft', async ({page}) => {
   const cigarName = LONG_CIGAR_NAME;
   const member = await createMemberWithRecords({
@@ -42,8 +48,7 @@ test('home with long names and a draft', async ({page}) => {
     ...buildHumidorRecords({cigarName}, {}),
   });
   await signIn(page, member);
-  await scrollToText(page, 'Ready today');
-  await captureScreen(page, 'home-long');
+  await captureScrolledScreen(page, 'home-long', 'Ready today');
   await openTab(page, 'Diary');
   await pressButton(page, 'Full tasting');
   await findField(page, 'Cigar').fill(cigarName);

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {Tasting} from '../../src/models/tasting';
 import {findText, openTab, pressButton, signIn} from './appActions';
+import {captureScreen} from './captureScreen';
 import {createMemberWithRecords} from './humidorActions';
 
 export const LONG_CIGAR_NAME =
@@ -36,4 +37,18 @@ export async function shareCardImage(page: Page) {
 
 export async function scrollToText(page: Page, text: string) {
   await findText(page, text).evaluate(element => element.scrollIntoView());
+}
+
+/** Captures the screen with `text` scrolled to the top, although each variant moves it. */
+export async function captureScrolledScreen(
+  page: Page,
+  name: string,
+  text: string | RegExp,
+) {
+  const timerId = await findText(page, text).evaluate(element => {
+    element.style.scrollMarginTop = '32px';
+    return setInterval(() => element.scrollIntoView());
+  });
+  await captureScreen(page, name);
+  await page.evaluate(id => clearInterval(id), timerId);
 }

@@ -5,11 +5,12 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {IconName} from './icons';
 
+// Every variant has a border, so that all have the same height with large text.
 const VARIANT_CLASSES = {
-  filled: 'bg-primary',
-  outlined: 'border border-primary',
-  tonal: 'bg-surface-muted',
-  text: '',
+  filled: 'border-transparent bg-primary',
+  outlined: 'border-primary',
+  tonal: 'border-transparent bg-surface-muted',
+  text: 'border-transparent',
 };
 
 interface ButtonProps {
@@ -40,7 +41,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const {colors} = useTheme();
   const color = variant === 'filled' ? 'onPrimary' : 'textPrimary';
-  const heightClass = isCompact ? 'min-h-touch' : 'min-h-control';
+  const sizeClasses = isCompact ? 'min-h-touch gap-1.5' : 'min-h-control gap-2';
   const opacityClass = isDisabled ? 'opacity-40' : 'opacity-100';
   return (
     <Pressable
@@ -49,7 +50,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70 ${heightClass} ${opacityClass} ${VARIANT_CLASSES[variant]} ${className}`}>
+      className={`flex-row items-center justify-center rounded-full border px-3.5 py-2 active:opacity-70 ${sizeClasses} ${opacityClass} ${VARIANT_CLASSES[variant]} ${className}`}>
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {!isBusy && icon && (
         <Icon name={icon} size={18} color={color} isFilled={icon === 'flash'} />

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
 import {AppText} from './AppText';
 
-/** A minor action beside an overline. */
+/** A minor action at the end of an overline's row. */
 export function CaptionButton({
   label,
   onPress,
@@ -15,7 +15,7 @@ export function CaptionButton({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-touch min-w-touch justify-center active:opacity-60">
+      className="min-h-touch min-w-touch items-end justify-center active:opacity-60">
       <AppText variant="captionMedium" className="underline">
         {label}
       </AppText>

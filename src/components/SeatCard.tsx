@@ -9,6 +9,9 @@ import {BandLogo} from './drawings/BandLogo';
 import {GuillochePattern} from './drawings/GuillochePattern';
 import {HeroCard} from './HeroCard';
 
+// A longer seat number would reach the logo at the numeral size.
+const NUMERAL_MAX_LENGTH = 3;
+
 /** `centerOffset` is the distance from the card's right edge to the medallion's centre. */
 function Medallion({
   size,
@@ -32,6 +35,8 @@ export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
   const {t} = useTranslation();
   const member = useMember();
   const seatName = useSeatName();
+  const isNumeral =
+    !!member.seatNumber && member.seatNumber.length <= NUMERAL_MAX_LENGTH;
   const medallionSize = Math.min(useWindowDimensions().width - 50, 350);
   return (
     <HeroCard
@@ -41,9 +46,11 @@ export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
       }
       className="min-h-52 justify-between gap-4 px-5">
       <AppText variant="heading">{t('appName')}</AppText>
-      <View className="w-3/5">
+      <View>
         <AppText variant="overline">{t('seat.label')}</AppText>
-        <AppText variant={member.seatNumber ? 'numeral' : 'title'}>
+        <AppText
+          variant={isNumeral ? 'numeral' : 'title'}
+          className={isNumeral ? 'w-full' : 'w-3/5'}>
           {seatName}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {CigarOption} from '../../domain/register/cigarOptions';
+import {useIsNarrowWindow} from '../../hooks/app/useIsNarrowWindow';
 import {joinDetails} from '../../i18n/formatting';
 import {AppText} from '../AppText';
 import {Divider} from '../Divider';
@@ -22,6 +23,7 @@ export function CigarSuggestions({
   onKeepTypedName,
 }: CigarSuggestionsProps): ReactNode {
   const {t} = useTranslation('diary', {keyPrefix: 'form'});
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="mt-1 rounded-field border border-border bg-surface px-4">
       {options.map(option => (
@@ -42,7 +44,9 @@ export function CigarSuggestions({
                 )}
               </AppText>
             </View>
-            {option.cigar && <CigarThumbnail cigar={option.cigar} />}
+            {option.cigar && !isNarrow && (
+              <CigarThumbnail cigar={option.cigar} />
+            )}
           </Pressable>
           <Divider />
         </Fragment>

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {HERO_GRADIENT} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {CigarIllustration} from '../drawings/CigarIllustration';
@@ -7,6 +7,9 @@ import {GuillochePattern} from '../drawings/GuillochePattern';
 import {Icon} from '../Icon';
 import type {IconName} from '../icons';
 import {ThemeScope} from '../ThemeScope';
+
+// Below this window height, a smaller medallion keeps the action in view.
+const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyStateProps {
   title: string;
@@ -23,14 +26,15 @@ export function EmptyState({
   icon,
   children,
 }: EmptyStateProps): ReactNode {
+  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-3 py-4">
       {icon ? (
         <ThemeScope
           scheme="dark"
-          className="mb-2 h-32 w-32 items-center justify-center overflow-hidden rounded-full border border-border"
+          className={`items-center justify-center overflow-hidden rounded-full border border-border ${isShortWindow ? 'h-24 w-24' : 'mb-2 h-32 w-32'}`}
           style={{backgroundColor: HERO_GRADIENT.end}}>
-          <GuillochePattern size={170}>
+          <GuillochePattern size={isShortWindow ? 136 : 170}>
             <Icon name={icon} size={32} />
           </GuillochePattern>
         </ThemeScope>
@@ -42,7 +46,7 @@ export function EmptyState({
       <AppText variant="title" role="heading" className="text-center">
         {title}
       </AppText>
-      <AppText color="textSecondary" className="max-w-[280px] text-center">
+      <AppText color="textSecondary" className="max-w-full text-center">
         {message}
       </AppText>
       {children && <View className="gap-3 self-stretch pt-3">{children}</View>}

@@ -41,7 +41,7 @@ export function SkeletonList({
             style={{height}}>
             <View className="h-5 w-3/5 rounded-full bg-surface-muted" />
             <View className="h-3 w-2/5 rounded-full bg-surface-muted" />
-            <View className="h-3 w-4/5 rounded-full bg-surface-muted" />
+            <View className="flex-1 rounded-field bg-surface-muted" />
           </View>
         ))}
       </View>

@@ -40,7 +40,7 @@ describe('tastingFormSchema', () => {
       'a future date',
       {takenAt: Date.UTC(2999, 0)},
       'takenAt',
-      'Choose a date and time that is not in the future.',
+      'A tasting cannot be in the future.',
     ],
     [
       'long notes',

@@ -11,7 +11,7 @@ import {FlavourBadges} from './FlavourBadges';
 
 const MAX_FLAVOUR_COUNT = 4;
 // Scaled with the text size, so that the stars move below a large title.
-const MIN_TITLE_WIDTH = 150;
+const MIN_TITLE_WIDTH = 180;
 
 interface TastingCardProps {
   tasting: Tasting;

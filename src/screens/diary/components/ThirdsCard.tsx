@@ -1,6 +1,6 @@
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
@@ -11,8 +11,11 @@ import {useTastingDimensions} from '../../../hooks/diary/useTastingDimensions';
 import {joinDetails} from '../../../i18n/formatting';
 import type {Tasting} from '../../../models/tasting';
 
+const NUMERAL_WIDTH = 24;
+
 function ThirdsNotes({thirds}: {thirds: [string, string, string]}): ReactNode {
   const {t} = useTranslation('diary', {keyPrefix: 'thirds'});
+  const {fontScale} = useWindowDimensions();
   return (
     <View className="-mb-2">
       <View aria-hidden className="flex-row gap-1 pb-1 pt-2.5">
@@ -35,8 +38,10 @@ function ThirdsNotes({thirds}: {thirds: [string, string, string]}): ReactNode {
               t(`${index}.label`),
               thirds[index] || t('empty'),
             )}
-            className="flex-row gap-2 py-2.5">
-            <AppText variant="heading" className="min-w-7">
+            className="flex-row gap-2.5 py-2.5">
+            <AppText
+              variant="heading"
+              style={{minWidth: NUMERAL_WIDTH * fontScale}}>
               {t(`${index}.numeral`)}
             </AppText>
             <AppText

@@ -22,8 +22,8 @@ export function TopCigarsCard({cigars}: {cigars: CigarSummary[]}): ReactNode {
         ({cigarName, registerCigarId, count, averageRating}, index) => (
           <Fragment key={registerCigarId ?? cigarName}>
             {index > 0 && <Divider />}
-            <View className="flex-row items-center gap-3">
-              <AppText variant="heading" className="min-w-4">
+            <View className="flex-row items-center gap-2">
+              <AppText variant="heading" className="min-w-5">
                 {index + 1}
               </AppText>
               <View className="flex-1">

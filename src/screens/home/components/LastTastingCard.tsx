@@ -17,6 +17,7 @@ function NoTastingCard(): ReactNode {
   const navigation = useNavigation();
   return (
     <NoRecordsCard
+      tabName="Diary"
       overline={t('diary')}
       title={t('firstTasting.title')}
       message={t('firstTasting.message')}
@@ -36,8 +37,8 @@ function SavedTastingCard({tasting}: {tasting: Tasting}): ReactNode {
         navigation.navigate('TastingDetail', {tastingId: tasting.id})
       }
       className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        <AppText variant="overline" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <AppText variant="overline" className="max-w-full">
           {joinDetails(
             t('lastTasting'),
             formatRelativeDay(tasting.takenAt, today),

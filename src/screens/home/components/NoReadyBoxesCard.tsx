@@ -27,6 +27,7 @@ export function NoReadyBoxesCard(): ReactNode {
       };
   return (
     <NoRecordsCard
+      tabName="Humidor"
       overline={t('humidor')}
       unavailableMessage={t('unavailable')}
       {...content}
