@@ -73,6 +73,18 @@ describe('NotificationHandler', () => {
     ).toHaveLength(1);
   });
 
+  it('closes the sheet of the screen that a notification covers', async () => {
+    const {gateways, user} = await renderHome();
+    await user.press(screen.getByLabelText('Quick entry'));
+    await user.press(screen.getByLabelText('4 stars'));
+    await user.press(screen.getByLabelText('Back'));
+    await screen.findByText('Keep editing');
+
+    await pressNotification(gateways, letterTarget);
+
+    expect(screen.queryByText('Keep editing')).toBeNull();
+  });
+
   it('does not ask for the permission at launch', async () => {
     const {gateways} = await renderHome();
 

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -49,7 +50,7 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
 interface SheetProps {
   isOpen: boolean;
   title: string;
-  /** Called on a swipe down, a press on the backdrop and Android back. */
+  /** Called on a swipe down, a press on the backdrop, Android back and a change of screen. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -66,6 +67,8 @@ export function Sheet({
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useContext(SheetHostContext);
+  // Undefined on the lock screen, which is outside the navigator.
+  const navigation = useContext(NavigationContainerRefContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -82,6 +85,12 @@ export function Sheet({
   useEffect(
     () => (isOpen ? registerOpenSheet?.() : undefined),
     [isOpen, registerOpenSheet],
+  );
+
+  // A pressed notification can open another screen beneath the sheet.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('state', onClose) : undefined),
+    [isOpen, navigation, onClose],
   );
 
   useBackPress(onClose, isOpen);
