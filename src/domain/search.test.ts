@@ -14,6 +14,9 @@ describe('search', () => {
     ['898', 'Partagás 8-9-8'],
     ['dorsay', 'Quai d’Orsay Coronas'],
     ['  h.upmann ', 'H. Upmann Magnum 46'],
+    ['kobenhavn', 'København'],
+    ['strasse', 'Friedrichstraße'],
+    ['lodz', 'Łódź'],
     ['москва', 'Москва'],
     ['', 'Trinidad Reyes'],
   ])('finds "%s" in "%s"', (query, text) => {

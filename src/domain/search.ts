@@ -1,6 +1,9 @@
 import {orderBy} from 'es-toolkit/array';
+import {deburr} from 'es-toolkit/string/deburr';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Letters such as ø, ß and ł, which have no accent to remove.
+const EXTENDED_LATIN_LETTERS = /[\u00df-\u017f]/g;
 // Apostrophes, and the hyphens of a name such as 8-9-8.
 const WORD_JOINERS = /['’‘`´]|(\d)-(?=\d)/g;
 const LETTER_BEFORE_DIGIT = /([a-z])(?=\d)/g;
@@ -15,6 +18,7 @@ export function removeAccents(text: string): string {
 export function normalizeSearchText(text: string): string {
   return removeAccents(text.replace(WORD_JOINERS, '$1'))
     .toLowerCase()
+    .replace(EXTENDED_LATIN_LETTERS, deburr)
     .replace(LETTER_BEFORE_DIGIT, '$1 ')
     .replace(SEPARATORS, ' ')
     .trim();

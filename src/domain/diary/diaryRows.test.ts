@@ -6,6 +6,7 @@ import {FLAVOUR_TAGS} from './flavours';
 describe('searchTastings', () => {
   it.each([
     ['bolivar', {cigarName: 'Bolívar Royal Coronas'}],
+    ['piramide', {vitola: 'Pirámides'}],
     ['prado salon', {place: 'Salón del Prado'}],
     ['rain', {line: 'Leather and rain.'}],
     ['creme', {thirds: ['', '', 'Crème brûlée.']}],

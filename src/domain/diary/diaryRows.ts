@@ -19,6 +19,7 @@ export function isMonthHeading(row: DiaryRow): row is MonthHeading {
 /** Omits repeated words, which would only lengthen each comparison. */
 function buildSearchText({
   cigarName,
+  vitola,
   place,
   line,
   drink,
@@ -27,6 +28,7 @@ function buildSearchText({
 }: Tasting): string {
   const text = [
     cigarName,
+    vitola,
     place,
     line,
     drink,
