@@ -1,4 +1,15 @@
-import {getInitials} from './memberName';
+import {getFirstName, getInitials} from './memberName';
+
+describe('getFirstName', () => {
+  it.each([
+    ['Elena Marsh', 'Elena'],
+    ['Drew Marsh', 'Drew'],
+    ['Dr Elena Marsh', 'Dr Elena Marsh'],
+    ['J. R. Hale', 'J. R. Hale'],
+  ])('maps "%s" to "%s"', (displayName, expectedName) => {
+    expect(getFirstName(displayName)).toBe(expectedName);
+  });
+});
 
 describe('getInitials', () => {
   it.each([

@@ -1,9 +1,14 @@
+const HONORIFIC_OR_INITIAL =
+  /^(Mrs?|Ms|Miss|Dr|Prof|Sir|Dame|Lord|Lady|.|.+\.)$/i;
+
 function splitName(displayName: string): string[] {
   return displayName.trim().split(/\s+/);
 }
 
+/** Returns the first word of `displayName`, or all of it if that word is an honorific or an initial. */
 export function getFirstName(displayName: string): string {
-  return splitName(displayName)[0] ?? '';
+  const [firstWord = ''] = splitName(displayName);
+  return HONORIFIC_OR_INITIAL.test(firstWord) ? displayName.trim() : firstWord;
 }
 
 /** Returns the first letters of the first and last words of `displayName`. */
