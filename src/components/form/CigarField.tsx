@@ -60,19 +60,14 @@ export function CigarField({
     .slice(0, RECENT_CIGAR_COUNT)
     .filter(option => option.isInDiary);
 
-  function applySelection({
-    cigarName,
-    registerCigarId,
-    vitola,
-  }: CigarSelection): void {
-    setValue('cigarName', cigarName, {shouldDirty: true, shouldValidate: true});
-    setValue('registerCigarId', registerCigarId);
-    onSelect?.({cigarName, registerCigarId, vitola});
+  function linkCigar(selection: CigarSelection): void {
+    setValue('registerCigarId', selection.registerCigarId);
+    onSelect?.(selection);
   }
 
   function applyTypedName(cigarName: string): void {
     const option = findCigarOption(options, cigarName);
-    applySelection({
+    linkCigar({
       cigarName,
       registerCigarId: option?.registerCigarId ?? null,
       vitola: option?.vitola ?? null,
@@ -86,7 +81,11 @@ export function CigarField({
   }
 
   function selectOption(option: CigarOption): void {
-    applySelection(option);
+    setValue('cigarName', option.cigarName, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    linkCigar(option);
     closeSuggestions();
   }
 

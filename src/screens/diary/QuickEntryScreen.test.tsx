@@ -45,6 +45,15 @@ describe('QuickEntryScreen', () => {
     },
   );
 
+  it('shows no error for a name that is cleared before a save', async () => {
+    const {user} = await renderScreen('QuickEntry');
+    await user.paste(screen.getByLabelText('Cigar'), 'Trinidad');
+
+    await user.clear(screen.getByLabelText('Cigar'));
+
+    expect(screen.queryByText('Name the cigar.')).toBeNull();
+  });
+
   it('does not save a line of 141 characters', async () => {
     const {user, session} = await renderScreen('QuickEntry');
     await fillRequiredFields(user);
