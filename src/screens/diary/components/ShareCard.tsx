@@ -99,7 +99,11 @@ export function ShareCard({
           style={{gap: 12 * scale}}>
           <BandLogo width={66 * scale} />
           <CardText variant="display" scale={scale} {...content.name} />
-          <RatingStars rating={content.rating} size={19 * scale} />
+          <RatingStars
+            rating={content.rating}
+            size={19 * scale}
+            allowFontScaling={false}
+          />
           <CigarIllustration width={cigarWidth * scale} {...dimensions} />
           {content.line && (
             <CardText
