@@ -61,6 +61,7 @@ test('diary, detail and statistics', async ({page}) => {
 
 test('quick entry', async ({page}) => {
   await signIn(page, SEED_LOGINS.collector);
+  await findText(page, /Last tasting/).waitFor();
   await pressButton(page, 'Quick entry');
   await findField(page, 'Cigar').fill('partag');
   await findText(page, 'Partagás 8-9-8').waitFor();
@@ -86,6 +87,9 @@ test('full tasting', async ({page}) => {
   await page.getByRole('radio', {name: 'Sweet'}).click();
   await captureScrolledScreen(page, 'tasting-form-flavours', 'Flavours');
   await captureScrolledScreen(page, 'tasting-form-scores', 'The verdict');
+  await pressButton(page, /^From your humidor/);
+  await page.getByRole('dialog').waitFor();
+  await captureScreen(page, 'tasting-form-boxes');
 });
 
 test('draft and invalid tasting', async ({page}) => {

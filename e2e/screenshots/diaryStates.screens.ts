@@ -12,17 +12,16 @@ import {
   pressButton,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
-import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
+import {
+  blockFirestore,
+  disableRequestTimeouts,
+  redirectQueries,
+} from '../support/firestoreRoutes';
 import {openTestDiary} from '../support/diaryActions';
 
 test('diary and register before the first download', async ({page}) => {
   await blockFirestore(page);
-  // Without this, the requests would time out before the skeletons are captured.
-  await page.addInitScript(() => {
-    const setTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs, ...timerArguments) =>
-      delayMs >= 5000 ? 0 : setTimer(callback, delayMs, ...timerArguments);
-  });
+  await disableRequestTimeouts(page);
   await openTestDiary(page);
   await captureScreen(page, 'diary-loading');
   await pressButton(page, 'Diary in numbers');

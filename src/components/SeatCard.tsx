@@ -11,6 +11,8 @@ import {HeroCard} from './HeroCard';
 
 // A longer seat number would reach the logo at the numeral size.
 const NUMERAL_MAX_LENGTH = 3;
+// Larger text would truncate an ordinary name beside the medallion.
+const MAX_FONT_SCALE = 1.5;
 
 /** `centerOffset` is the distance from the card's right edge to the medallion's centre. */
 function Medallion({
@@ -55,10 +57,14 @@ export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
         </AppText>
       </View>
       <View>
-        <AppText variant="bodyStrong" numberOfLines={2} className="w-3/5">
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={2}
+          className="w-3/5">
           {member.displayName}
         </AppText>
-        <AppText variant="caption">
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('seat.memberSince', {
             date: formatDate(member.memberSince, 'monthYear'),
           })}

@@ -54,9 +54,9 @@ export function CigarSuggestions({
       <Pressable
         role="button"
         onPress={onKeepTypedName}
-        className="min-h-touch flex-row items-center gap-2 active:opacity-60">
+        className="min-h-touch flex-row items-center gap-2 py-1.5 active:opacity-60">
         <Icon name="edit" size={16} />
-        <AppText variant="captionMedium" numberOfLines={1} className="flex-1">
+        <AppText variant="captionMedium" numberOfLines={2} className="flex-1">
           {t('keepTypedName', {name: typedName.trim()})}
         </AppText>
       </Pressable>

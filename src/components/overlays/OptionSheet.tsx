@@ -40,14 +40,18 @@ export function OptionSheet<T extends string | null>({
             role="radio"
             aria-checked={option.value === value}
             onPress={() => selectOption(option)}
-            className="min-h-control flex-row items-center gap-3 py-2 active:opacity-60">
+            className="min-h-control flex-row items-center gap-3 border-t border-surface-muted py-2.5 active:opacity-60">
             <View className="flex-1">
               <AppText variant="bodyMedium">{option.label}</AppText>
               {option.description ? (
                 <AppText variant="caption">{option.description}</AppText>
               ) : null}
             </View>
-            {option.value === value && <Icon name="checkCircle" isFilled />}
+            {option.value === value ? (
+              <Icon name="checkCircle" size={24} isFilled />
+            ) : (
+              <View className="m-0.5 h-5 w-5 rounded-full border border-primary" />
+            )}
           </Pressable>
         ))}
       </View>

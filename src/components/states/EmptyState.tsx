@@ -10,6 +10,7 @@ import {ThemeScope} from '../ThemeScope';
 
 // Below this window height, a smaller medallion keeps the action in view.
 const MIN_REGULAR_HEIGHT = 640;
+const MAX_MESSAGE_WIDTH = 280;
 
 interface EmptyStateProps {
   title: string;
@@ -26,7 +27,8 @@ export function EmptyState({
   icon,
   children,
 }: EmptyStateProps): ReactNode {
-  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isShortWindow = height < MIN_REGULAR_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-3 py-4">
       {icon ? (
@@ -46,7 +48,10 @@ export function EmptyState({
       <AppText variant="title" role="heading" className="text-center">
         {title}
       </AppText>
-      <AppText color="textSecondary" className="max-w-full text-center">
+      <AppText
+        color="textSecondary"
+        className="w-full text-center"
+        style={{maxWidth: MAX_MESSAGE_WIDTH * fontScale}}>
         {message}
       </AppText>
       {children && <View className="gap-3 self-stretch pt-3">{children}</View>}

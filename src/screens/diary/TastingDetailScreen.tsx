@@ -6,14 +6,13 @@ import {IconButton} from '../../components/IconButton';
 import {ScrollContent} from '../../components/layout/ScrollContent';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {ListRow, RowGroup} from '../../components/ListRow';
-import {getCigarFullName} from '../../domain/register/cigarNames';
 import {showErrorToast} from '../../hooks/app/toasts';
 import {useWriteTastingDraft} from '../../hooks/diary/useTastingDrafts';
 import {useDeleteTasting} from '../../hooks/humidor/useDeleteTasting';
 import {useRecord} from '../../hooks/records/useRecords';
-import {useRegisterCigar} from '../../hooks/register/useRegisterCigars';
 import type {ScreenProps} from '../../navigation/routes';
 import {LinkedBoxRow} from '../humidor/components/LinkedBoxRow';
+import {RegisterLinkRow} from '../register/components/RegisterLinkRow';
 import {MissingTastingScreen} from './components/MissingTastingScreen';
 import {ScoresCard, TastingFactsCard} from './components/TastingFactCards';
 import {TastingHeadline} from './components/TastingHeadline';
@@ -26,7 +25,6 @@ export function TastingDetailScreen({
   const {t} = useTranslation(['diary', 'common']);
   const {tastingId} = route.params;
   const tasting = useRecord('tastings', tastingId);
-  const cigar = useRegisterCigar(tasting?.registerCigarId);
   const writeDraft = useWriteTastingDraft(tastingId);
   const deleteAction = useDeleteTasting(() => {
     writeDraft(null).catch(showErrorToast);
@@ -80,18 +78,7 @@ export function TastingDetailScreen({
           </RowGroup>
         )}
         <LinkedBoxRow boxId={tasting.boxId} />
-        {cigar && (
-          <RowGroup>
-            <ListRow
-              icon="bookmark"
-              label={t('detail.openRegister')}
-              description={getCigarFullName(cigar)}
-              onPress={() =>
-                navigation.navigate('RegisterCigar', {cigarId: cigar.id})
-              }
-            />
-          </RowGroup>
-        )}
+        <RegisterLinkRow cigarId={tasting.registerCigarId} />
       </ScrollContent>
     </StackScreen>
   );

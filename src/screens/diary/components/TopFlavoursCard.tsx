@@ -9,6 +9,7 @@ import {formatFlavour} from '../diaryFormatting';
 
 // Scaled with the text size, so that the bar moves below a large label.
 const LABEL_WIDTH = 124;
+const COUNT_WIDTH = 26;
 
 export function TopFlavoursCard({
   flavours,
@@ -37,7 +38,10 @@ export function TopFlavoursCard({
             <View className="flex-1">
               <ProgressBar fraction={count / maxCount} />
             </View>
-            <AppText variant="caption" className="min-w-6 text-right">
+            <AppText
+              variant="caption"
+              className="text-right"
+              style={{minWidth: COUNT_WIDTH * fontScale}}>
               {t('count', {count})}
             </AppText>
           </View>

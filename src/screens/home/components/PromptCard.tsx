@@ -8,7 +8,7 @@ export interface PromptCardProps {
   overline: string;
   title: string;
   message: string;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** A Home card that has no content yet. `onPress` opens its area. */
@@ -22,7 +22,7 @@ export function PromptCard({
     <Card onPress={onPress}>
       <View className="flex-row items-center justify-between pb-1.5">
         <AppText variant="overline">{overline}</AppText>
-        {onPress && <Icon name="chevronRight" size={16} />}
+        <Icon name="chevronRight" size={16} />
       </View>
       <AppText variant="heading">{title}</AppText>
       <AppText variant="caption">{message}</AppText>
