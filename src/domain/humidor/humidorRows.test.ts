@@ -49,6 +49,16 @@ describe('searchInventory', () => {
     expect(searchInventory([item], 'drawer 2')).toEqual([]);
   });
 
+  it('matches only the boxes of a completely typed location', () => {
+    const inventory = ['Drawer 1', 'Drawer 2', 'Drawer 12'].map(location =>
+      buildInventoryItem({cigarName: 'Epicure No. 2', location}),
+    );
+
+    expect(searchInventory(inventory, 'drawer 2')).toMatchObject([
+      {box: {location: 'Drawer 2'}},
+    ]);
+  });
+
   it.each(['d no 4 partagas', 'fpg', 'CABINET', '1997'])(
     'finds "%s"',
     query => {

@@ -69,6 +69,7 @@ function buildBoxRows(type: BoxRow['type'], items: InventoryItem[]): BoxRow[] {
   }));
 }
 
+/** A query that is a whole location, such as "Drawer 2", does not match a "No. 2" in Drawer 1. */
 export function searchInventory(
   inventory: InventoryItem[],
   query: string,
@@ -78,7 +79,7 @@ export function searchInventory(
     return inventory;
   }
   const queryWords = normalizedQuery.split(' ');
-  return inventory.filter(({box}) => {
+  const matches = inventory.filter(({box}) => {
     const {line, cigarName} = getNormalizedNames(box);
     const names = `${line} ${cigarName} ${normalizeSearchText(box.location)}`;
     // The code matches by whole words, or the 2 of "No. 2" would match every year.
@@ -89,6 +90,12 @@ export function searchInventory(
       word => names.includes(word) || codeWords.includes(word),
     );
   });
+  const locationMatches = matches.filter(
+    ({box}) =>
+      queryWords.length > 1 &&
+      normalizeSearchText(box.location) === normalizedQuery,
+  );
+  return locationMatches.length > 0 ? locationMatches : matches;
 }
 
 /** Groups boxes by line. Finished boxes come last; a box that needs a recount is not finished. */
