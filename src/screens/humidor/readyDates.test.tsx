@@ -9,7 +9,7 @@ describe('AgeingCalendarScreen', () => {
         ...cigarNames.map(cigarName => ({cigarName, readyOn: '2099-05-04'})),
       ),
     });
-    await user.press(screen.getByRole('button', {name: 'Next box: May 2099'}));
+    await user.press(screen.getByRole('button', {name: 'Jump to May 2099'}));
     return user;
   }
 

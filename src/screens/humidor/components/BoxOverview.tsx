@@ -8,7 +8,7 @@ import {Notice} from '../../../components/states/Notice';
 import {SyncMark} from '../../../components/SyncMark';
 import {getShortCigarName} from '../../../domain/humidor/boxNames';
 import type {InventoryItem} from '../../../domain/humidor/stock';
-import {joinDetails} from '../../../i18n/formatting';
+import {useDetailSeparator} from '../../../hooks/app/useDetailSeparator';
 import {BoxCodeCard} from './BoxCodeCard';
 import {StockCard} from './StockCard';
 
@@ -19,7 +19,8 @@ export function BoxOverview({item}: {item: InventoryItem}): ReactNode {
   const navigation = useNavigation();
   const {box, stock, isRecountNeeded} = item;
   const name = getShortCigarName(box);
-  const overline = joinDetails(box.line, box.location);
+  const separator = useDetailSeparator();
+  const overline = [box.line, box.location].filter(Boolean).join(separator);
   return (
     <>
       <View>

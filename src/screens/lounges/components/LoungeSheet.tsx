@@ -72,7 +72,7 @@ export function LoungeSheet({
       onChange={snapIndex => setIsExpanded(snapIndex > 0)}
       backgroundStyle={backgroundStyle}
       handleComponent={SheetHandle}>
-      <View className="min-h-touch flex-row items-center gap-1 pl-5 pr-2.5">
+      <View className="min-h-touch flex-row items-center gap-1 py-1 pl-5 pr-2.5">
         <AppText
           variant="bodyStrong"
           maxFontSizeMultiplier={1.4}
