@@ -117,7 +117,7 @@ test('long names and pass states', async ({page}) => {
 });
 
 test('a full multi-day gathering', async ({page}) => {
-  const startsAt = Date.now() + 12 * millisecondsInDay;
+  const startsAt = Date.now() + 2 * millisecondsInDay;
   const gathering = await createTestGathering(
     {
       title: 'A Weekend in Jerez',
@@ -133,4 +133,7 @@ test('a full multi-day gathering', async ({page}) => {
   await captureScreen(page, 'gathering-multi-day-full');
   await goOffline(page);
   await captureScreen(page, 'gathering-offline');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', {name: 'Month'}).click();
+  await captureScreen(page, 'gatherings-month-multi-day');
 });

@@ -1,4 +1,5 @@
 import {millisecondsInDay} from 'date-fns/constants';
+import {toCalendarDate, type CalendarDate} from '../../models/fields';
 import type {Gathering} from '../../models/gathering';
 
 export type ClosureReason = 'gatheringCancelled' | 'gatheringEnded';
@@ -6,6 +7,19 @@ export type ClosureReason = 'gatheringCancelled' | 'gatheringEnded';
 /** A gathering shorter than 24 hours is not multi-day, even if it spans midnight. */
 export function isMultiDay({startsAt, endsAt}: Gathering): boolean {
   return endsAt - startsAt >= millisecondsInDay;
+}
+
+/** Returns those of `dates` that `gathering` spans. Unless it is multi-day, it spans only its start date. */
+export function filterGatheringDates(
+  gathering: Gathering,
+  dates: CalendarDate[],
+): CalendarDate[] {
+  const firstDate = toCalendarDate(gathering.startsAt);
+  // endsAt is exclusive, so an end at midnight adds no date.
+  const lastDate = isMultiDay(gathering)
+    ? toCalendarDate(gathering.endsAt - 1)
+    : firstDate;
+  return dates.filter(date => date >= firstDate && date <= lastDate);
 }
 
 export function hasGatheringEnded(gathering: Gathering, now: number): boolean {

@@ -33,10 +33,33 @@ export function formatStartAndVenue({startsAt, venue}: Gathering): string {
   return joinDetails(formatDate(startsAt, 'weekdayDateTime'), venue);
 }
 
-export function formatTimeRange(gathering: Gathering): string {
+function formatLongDate(instant: number, now: number): string {
+  return formatDate(
+    instant,
+    isSameYear(instant, now) ? 'longWeekdayDate' : 'weekdayDateYear',
+  );
+}
+
+function formatDateTime(instant: number, now: number): string {
+  const style = isSameYear(instant, now) ? 'weekdayDate' : 'weekdayDateYear';
+  return `${formatDate(instant, style)}, ${formatDate(instant, 'time')}`;
+}
+
+/** `separator` joins the date and the time range of a single-day `gathering`. */
+export function formatSchedule(
+  gathering: Gathering,
+  now: number,
+  separator: string,
+): string {
   const {startsAt, endsAt} = gathering;
-  const endStyle = isMultiDay(gathering) ? 'weekdayDateTime' : 'time';
-  return `${formatDate(startsAt, 'time')}–${formatDate(endsAt, endStyle)}`;
+  if (isMultiDay(gathering)) {
+    return t('detail.multiDay', {
+      start: formatDateTime(startsAt, now),
+      end: formatDateTime(endsAt, now),
+    });
+  }
+  const timeRange = `${formatDate(startsAt, 'time')}–${formatDate(endsAt, 'time')}`;
+  return [formatLongDate(startsAt, now), timeRange].join(separator);
 }
 
 export function formatFullCapacity({counts}: GatheringSummary): string {

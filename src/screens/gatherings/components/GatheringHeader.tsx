@@ -12,12 +12,7 @@ import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummari
 import {useCurrentMinute} from '../../../hooks/app/useClock';
 import {useDetailSeparator} from '../../../hooks/app/useDetailSeparator';
 import {useMember} from '../../../hooks/session/useSession';
-import {formatDate, joinDetails} from '../../../i18n/formatting';
-import {
-  formatAvailability,
-  formatOtherYear,
-  formatTimeRange,
-} from '../gatheringLabels';
+import {formatAvailability, formatSchedule} from '../gatheringLabels';
 
 // The bar is fixed and the banner scrolls under it. Each draws its part of one pattern.
 const PATTERN_SIZE = 420;
@@ -69,11 +64,7 @@ export function GatheringBanner({
 }): ReactNode {
   const now = useCurrentMinute();
   const separator = useDetailSeparator();
-  const {title, startsAt} = summary.gathering;
-  const date = joinDetails(
-    formatDate(startsAt, 'longWeekdayDate'),
-    formatOtherYear(startsAt, now),
-  );
+  const {title} = summary.gathering;
   return (
     <ThemeScope scheme="dark" className="-mx-5 -mt-2 pb-1">
       {/* Fills the gap that opens below the bar when iOS bounces the scroll view. */}
@@ -86,7 +77,7 @@ export function GatheringBanner({
         style={BACKGROUND_STYLE}>
         <HeaderPattern top={-PATTERN_HEIGHT_IN_BAR} />
         <AppText variant="overline">
-          {[date, formatTimeRange(summary.gathering)].join(separator)}
+          {formatSchedule(summary.gathering, now, separator)}
         </AppText>
         <AppText
           role="heading"

@@ -1,16 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import {isSameMonth} from 'date-fns/isSameMonth';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
 import {parseISO} from 'date-fns/parseISO';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {EventCalendar} from '../../../components/EventCalendar';
 import type {GatheringSummary} from '../../../domain/gatherings/gatheringSummaries';
+import {filterGatheringDates} from '../../../domain/gatherings/schedule';
 import {useToday} from '../../../hooks/app/useClock';
-import {formatDate, joinDetails} from '../../../i18n/formatting';
-import {toCalendarDate} from '../../../models/fields';
+import {formatDate} from '../../../i18n/formatting';
+import {toCalendarDate, type CalendarDate} from '../../../models/fields';
+import {formatStartAndVenue} from '../gatheringLabels';
 import {GatheringCard} from './GatheringCard';
+
+function listMonthDates(month: CalendarDate): CalendarDate[] {
+  const start = startOfMonth(parseISO(month));
+  return eachDayOfInterval({start, end: endOfMonth(start)}).map(toCalendarDate);
+}
 
 export function GatheringMonth({
   summaries,
@@ -22,17 +31,20 @@ export function GatheringMonth({
   const today = useToday();
   const [month, setMonth] = useState(today);
 
-  const monthSummaries = summaries.filter(({gathering}) =>
-    isSameMonth(gathering.startsAt, parseISO(month)),
+  const monthDates = listMonthDates(month);
+  const monthSummaries = summaries.filter(
+    ({gathering}) => filterGatheringDates(gathering, monthDates).length > 0,
   );
   const events = monthSummaries
     .filter(({gathering}) => gathering.status === 'scheduled')
-    .map(({gathering: {id, title, startsAt, venue}}) => ({
-      id,
-      title,
-      date: toCalendarDate(startsAt),
-      description: joinDetails(formatDate(startsAt, 'time'), venue),
-    }));
+    .flatMap(({gathering}) =>
+      filterGatheringDates(gathering, monthDates).map(date => ({
+        id: gathering.id,
+        title: gathering.title,
+        date,
+        description: formatStartAndVenue(gathering),
+      })),
+    );
 
   return (
     <>

@@ -49,8 +49,8 @@ export function PassTicket({gathering, children}: PassTicketProps): ReactNode {
   const separator = useDetailSeparator();
   const startTime = formatDate(gathering.startsAt, 'weekdayDateTime');
   return (
-    <ThemeScope scheme="light" className="rounded-sheet bg-surface py-6">
-      <View className="items-center gap-1 px-6 pb-2">
+    <ThemeScope scheme="light" className="rounded-sheet bg-surface py-5">
+      <View className="items-center gap-1 px-6 pb-1">
         <BandLogo width={76} />
         <AppText variant="title" numberOfLines={2} className="pt-2 text-center">
           {gathering.title}
