@@ -21,7 +21,7 @@ import {GatheringFallback} from '../gatherings/components/GatheringFallback';
 import {AttendanceCard} from './components/AttendanceCard';
 import {AttendeeRow} from './components/AttendeeRow';
 
-const SKELETON_HEIGHTS = [52, 126, 76, 76, 76];
+const SKELETON_HEIGHTS = [48, 120, 72, 72, 72];
 
 function RowGap(): ReactNode {
   return <View className="h-2" />;

@@ -2,19 +2,12 @@ import {differenceInHours} from 'date-fns/differenceInHours';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {t} from 'i18next';
 import {getWaitStartTime} from '../../domain/desk/deskThreads';
-import {joinDetails} from '../../i18n/formatting';
 import type {DeskThread} from '../../models/deskThread';
 
 const HOURS_PER_DAY = 24;
 
-export function formatThreadMember({
-  memberName,
-  seatNumber,
-}: DeskThread): string {
-  return joinDetails(
-    memberName,
-    seatNumber ? t('desk:inbox.seat', {seatNumber}) : t('seat.unassigned'),
-  );
+export function formatThreadSeat({seatNumber}: DeskThread): string {
+  return seatNumber ? t('desk:inbox.seat', {seatNumber}) : t('seat.unassigned');
 }
 
 export function formatWaitDuration(thread: DeskThread, now: number): string {

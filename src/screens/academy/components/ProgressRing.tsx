@@ -38,7 +38,7 @@ export function ProgressRing({percent}: {percent: number}): ReactNode {
           </G>
         </Svg>
       </View>
-      <AppText variant="title" maxFontSizeMultiplier={1.15}>
+      <AppText variant="title" maxFontSizeMultiplier={1.05}>
         {t('percent', {percent})}
       </AppText>
     </View>

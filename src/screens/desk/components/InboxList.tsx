@@ -7,8 +7,9 @@ import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {useCurrentMinute} from '../../../hooks/app/useClock';
 import {useInboxThreads} from '../../../hooks/desk/useDeskThreads';
+import {joinDetails} from '../../../i18n/formatting';
 import type {DeskStatus, DeskThread} from '../../../models/deskThread';
-import {formatThreadMember, formatWaitDuration} from '../deskFormatting';
+import {formatThreadSeat, formatWaitDuration} from '../deskFormatting';
 import {ThreadCard} from './ThreadCard';
 
 export function InboxList({status}: {status: DeskStatus}): ReactNode {
@@ -21,7 +22,7 @@ export function InboxList({status}: {status: DeskStatus}): ReactNode {
       <ThreadCard
         thread={item}
         isDateShown={status !== 'open'}
-        memberLabel={formatThreadMember(item)}
+        memberLabel={joinDetails(item.memberName, formatThreadSeat(item))}
         statusBadge={
           status === 'open' && (
             <Badge label={formatWaitDuration(item, now)} isEmphasized />

@@ -10,7 +10,7 @@ import {getFirstName} from '../../../domain/memberName';
 import {useContentInsets} from '../../../hooks/app/useContentInsets';
 import {useMember} from '../../../hooks/session/useSession';
 import type {DeskThread} from '../../../models/deskThread';
-import {formatThreadMember} from '../deskFormatting';
+import {formatThreadSeat} from '../deskFormatting';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageListProps {
@@ -40,13 +40,11 @@ export function MessageList({thread, isOffline}: MessageListProps): ReactNode {
       // The keyboard and a growing composer shrink the list.
       onLayout={scrollToLastMessage}>
       <View className="gap-1.5 pb-2">
-        {ownRole === 'staff' && (
-          <AppText variant="label">{formatThreadMember(thread)}</AppText>
-        )}
         <AppText variant="title" role="heading">
           {thread.subject}
         </AppText>
         <View className="flex-row flex-wrap gap-2">
+          {ownRole === 'staff' && <Badge label={formatThreadSeat(thread)} />}
           <Badge label={t(`category.${thread.category}`)} />
           <Badge
             label={t(`status.${thread.status}`)}
