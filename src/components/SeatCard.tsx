@@ -50,11 +50,15 @@ export function SeatCard({onPress}: {onPress?: () => void}): ReactNode {
       <AppText variant="heading">{t('appName')}</AppText>
       <View>
         <AppText variant="overline">{t('seat.label')}</AppText>
-        <AppText
-          variant={isNumeral ? 'numeral' : 'title'}
-          className={isNumeral ? 'w-full' : 'w-3/5'}>
-          {seatName}
-        </AppText>
+        {isNumeral ? (
+          <AppText variant="numeral" maxFontSizeMultiplier={1.1}>
+            {seatName}
+          </AppText>
+        ) : (
+          <AppText variant="title" className="w-3/5">
+            {seatName}
+          </AppText>
+        )}
       </View>
       <View>
         <AppText
