@@ -28,9 +28,6 @@ test('account screens', async ({page}) => {
   await pressButton(page, 'Not now');
   await pressButton(page, 'Your account');
   await captureScreen(page, 'account');
-  await scrollToText(page, 'Notifications');
-  await page.getByRole('switch').nth(3).click();
-  await captureScreen(page, 'account-notifications');
   await page.route(/exportMemberData$/, () => {});
   await pressButton(page, /^Export your records/);
   await scrollToText(page, 'Security');
@@ -126,6 +123,4 @@ test('lock screens', async ({page}) => {
   await pressButton(page, 'Sign in with Face ID');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-biometrics-failed');
-  await scrollToText(page, 'For adults of legal smoking age only.');
-  await captureScreen(page, 'sign-in-scrolled');
 });

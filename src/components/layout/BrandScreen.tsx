@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
@@ -22,7 +22,8 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
   const bottomMargin = useBottomMargin();
   const {height, fontScale} = useWindowDimensions();
   const isCompact = height < COMPACT_HEIGHT || fontScale >= COMPACT_FONT_SCALE;
-  const [isScrolled, setIsScrolled] = useState(false);
+  const panelOffsetRef = useRef(Infinity);
+  const [isPanelUnderStatusBar, setIsPanelUnderStatusBar] = useState(false);
 
   return (
     <View className="flex-1" style={{backgroundColor: HERO_GRADIENT.end}}>
@@ -31,7 +32,11 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
         bounces={false}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        onScroll={({nativeEvent}) =>
+          setIsPanelUnderStatusBar(
+            nativeEvent.contentOffset.y + top > panelOffsetRef.current,
+          )
+        }
         style={{flex: 1}}
         contentContainerStyle={{flexGrow: 1}}>
         <View className="grow overflow-hidden">
@@ -52,6 +57,9 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
           </ThemeScope>
           {children && (
             <View
+              onLayout={({nativeEvent}) => {
+                panelOffsetRef.current = nativeEvent.layout.y;
+              }}
               className="gap-4 rounded-t-sheet bg-surface px-5 pt-6"
               style={{paddingBottom: bottomMargin}}>
               {children}
@@ -60,7 +68,7 @@ export function BrandScreen({children}: {children?: ReactNode}): ReactNode {
         </View>
       </KeyboardAwareScrollView>
       {/* The status bar's white text would be illegible over the panel. */}
-      {isScrolled && (
+      {isPanelUnderStatusBar && (
         <View
           className="absolute left-0 right-0 top-0"
           style={{height: top, backgroundColor: HERO_GRADIENT.end}}

@@ -12,7 +12,11 @@ export function SessionFailedScreen({error}: {error: unknown}): ReactNode {
   return (
     <BrandScreen>
       <PanelHeading title={t('openFailed')} message={describeError(error)} />
-      <Button label={t('common:actions.retry')} onPress={restoreSession} />
+      <Button
+        label={t('common:actions.retry')}
+        onPress={restoreSession}
+        className="mt-2"
+      />
     </BrandScreen>
   );
 }
