@@ -64,6 +64,7 @@ export function BoxFields({isNewBox}: {isNewBox: boolean}): ReactNode {
           control={control}
           name="quantity"
           label={t('quantity')}
+          placeholder={t('quantityPlaceholder')}
           range={QUANTITY_RANGE}
         />
       )}
