@@ -37,8 +37,11 @@ test('lounges', async ({page}) => {
   await pressButton(page, 'Madrid: 3 lounges');
   await goOffline(page);
   await captureScreen(page, 'lounges-selected-offline');
-  await pressButton(page, 'Show all');
-  await pressButton(page, 'Expand the list');
+  // A real click scrolls the sheet's hidden overflow if the sheet is still animating.
+  await page.getByRole('button', {name: 'Show all'}).dispatchEvent('click');
+  await page
+    .getByRole('button', {name: 'Expand the list'})
+    .dispatchEvent('click');
   await page.getByRole('button', {name: 'Show the map'}).waitFor();
   await captureScreen(page, 'lounges-list');
 });
