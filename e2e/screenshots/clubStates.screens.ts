@@ -9,7 +9,11 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
-import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
+import {
+  blockFirestore,
+  disableRequestTimeouts,
+  redirectQueries,
+} from '../support/firestoreRoutes';
 
 const CLUB_COLLECTIONS = /lounges|lessons|letters|deskThreads/g;
 const MENU_ROWS = {
@@ -49,6 +53,7 @@ test('club screens that cannot load', async ({page}) => {
 
 test('club screens with no cache', async ({page}) => {
   await blockFirestore(page);
+  await disableRequestTimeouts(page);
   await signIn(page, await createTestMember({role: 'staff'}));
   for (const [screenName, label] of Object.entries(MENU_ROWS)) {
     await page.reload();

@@ -11,7 +11,11 @@ import {
   signIn,
 } from '../support/appActions';
 import {captureScreen} from '../support/captureScreen';
-import {blockFirestore, redirectQueries} from '../support/firestoreRoutes';
+import {
+  blockFirestore,
+  disableRequestTimeouts,
+  redirectQueries,
+} from '../support/firestoreRoutes';
 import {openGathering} from '../support/gatheringActions';
 
 test('gathering without a reply, and a failed calendar item', async ({
@@ -34,6 +38,7 @@ test('gathering without a reply, and a failed calendar item', async ({
 
 test('gatherings that have not loaded', async ({page}) => {
   await blockFirestore(page);
+  await disableRequestTimeouts(page);
   await signIn(page, SEED_LOGINS.newMember);
   await openTab(page, 'The Table');
   await captureScreen(page, 'gatherings-loading');
