@@ -1,22 +1,14 @@
 import {useMemo} from 'react';
 import {buildInventory, type InventoryItem} from '../../domain/humidor/stock';
 import {useRecords} from '../records/useRecords';
-import {useRecordsLoadState} from '../records/useSync';
 
-/**
- * Returns the boxes with their stock, unsorted. Until the first sync has completed, a box
- * whose ledger has not arrived is omitted, because it would appear finished.
- */
+/** Returns every box with its stock, unsorted. */
 export function useInventory(): InventoryItem[] {
   const boxes = useRecords('boxes');
   const ledgerEntries = useRecords('ledger');
-  const hasSynced = useRecordsLoadState().status === 'ready';
   return useMemo(
-    () =>
-      buildInventory(boxes, ledgerEntries).filter(
-        item => hasSynced || item.totalCount > 0,
-      ),
-    [boxes, ledgerEntries, hasSynced],
+    () => buildInventory(boxes, ledgerEntries),
+    [boxes, ledgerEntries],
   );
 }
 
