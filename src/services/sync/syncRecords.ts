@@ -36,12 +36,15 @@ async function downloadCollections(
   server: RecordServer,
   collections: RecordCollection[],
 ): Promise<void> {
-  const downloads = collections.map(collection =>
-    downloadCollection(repository, server, collection),
-  );
-  // A failure is rethrown only after every download has ended, so that runs never overlap.
-  await Promise.allSettled(downloads);
-  await Promise.all(downloads);
+  // Boxes come last, because a box without its ledger entries would read as empty.
+  for (const group of partition(collections, name => name !== 'boxes')) {
+    const downloads = group.map(collection =>
+      downloadCollection(repository, server, collection),
+    );
+    // A failure is rethrown only after every download has ended, so that runs never overlap.
+    await Promise.allSettled(downloads);
+    await Promise.all(downloads);
+  }
 }
 
 function deleteOrphanedLedgerEntries(
