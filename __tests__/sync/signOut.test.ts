@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {onlineManager} from '@tanstack/react-query';
 import {EMULATOR_APP_CONFIG} from '../../dev/backend/emulatorSettings';
 import {readServerRecords} from '../../dev/backend/serverData';
 import {createFakeBiometricsGateway} from '../../dev/fakes/fakeBiometricsGateway';
@@ -11,7 +12,6 @@ import {buildTasting} from '../../dev/testing/builders';
 import {commitTastings} from '../../dev/testing/recordChanges';
 import {createSignedOutClient} from '../../dev/testing/testClients';
 import {createTestMember} from '../../dev/testing/testMembers';
-import {setFirestoreOnline} from '../../src/services/firebaseClient';
 import {createSessionStore} from '../../src/store/sessionStore';
 
 let firebase;
@@ -50,10 +50,10 @@ async function signInAndSync(member) {
 
 async function signOutWithTwoPendingTastings(member) {
   const session = await signInAndSync(member);
-  await setFirestoreOnline(firebase, false);
+  onlineManager.setOnline(false);
   await commitTastings(session.records, [buildTasting(), buildTasting()]);
   await sessionStore.getState().signOut('requested');
-  await setFirestoreOnline(firebase, true);
+  onlineManager.setOnline(true);
 }
 
 async function signOutWithFiveSyncedTastings(member) {

@@ -30,7 +30,7 @@ export async function createSyncClient(
     await MemberStorage.open(database),
     () => clock.now,
   );
-  const server = createFirestoreRecordServer(firebase.firestore, member.id);
+  const server = createFirestoreRecordServer(firebase.firestoreLite, member.id);
   return {
     firebase,
     database,

@@ -6,6 +6,11 @@ import {
   getFirestore,
   type Firestore,
 } from 'firebase/firestore';
+import {
+  getFirestore as getFirestoreLite,
+  setLogLevel as setFirestoreLiteLogLevel,
+  type Firestore as FirestoreLite,
+} from 'firebase/firestore/lite';
 import {getFunctions, type Functions} from 'firebase/functions';
 
 const FUNCTIONS_REGION = 'us-central1';
@@ -14,6 +19,8 @@ const FUNCTIONS_REGION = 'us-central1';
 export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
+  /** For record sync, which has its own cache and queue and needs no listener. */
+  firestoreLite: FirestoreLite;
   functions: Functions;
 }
 
@@ -23,9 +30,12 @@ export function createFirebaseClient(
   appName?: string,
 ): FirebaseClient {
   const app = initializeApp(options, appName);
+  // Firestore Lite would log the body of each failed request, which holds private records.
+  setFirestoreLiteLogLevel('silent');
   return {
     auth: initializeAuth(app, {persistence}),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     // Given a region, the SDK expects `new URL(region)` to throw. React Native's URL does not,
     // so the SDK would send callables to an empty origin.
     functions: getFunctions(

@@ -80,7 +80,7 @@ export async function openMemberSession(
     recordStore: createRecordStore(records),
     syncStore: createSyncStore(
       records,
-      createFirestoreRecordServer(firebase.firestore, member.id),
+      createFirestoreRecordServer(firebase.firestoreLite, member.id),
       await records.readLastSyncedAt(),
     ),
     lockStore: await openLockStore(storage, isRestored),

@@ -1,9 +1,10 @@
+import {FirebaseError} from 'firebase/app';
 import {
   collection as getCollection,
   doc,
   documentId,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
   orderBy,
   query,
@@ -15,7 +16,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import {AppError} from '../../models/appError';
 import {
   getOwnerField,
@@ -23,6 +24,7 @@ import {
   type RecordCollection,
   type RecordVersion,
 } from '../../models/privateRecord';
+import {assertOnline} from '../connectivity';
 import {logWarning} from '../logger';
 import {waitForResponse} from '../request';
 import {
@@ -35,18 +37,27 @@ import {
 const DOWNLOAD_PAGE_SIZE = 400;
 const TRANSFER_TIMEOUT_MS = 60_000;
 
+// Firestore Lite reports a failed connection as `unknown`, and HTTP 400 as `failed-precondition`.
+const APP_ERROR_CODES: Record<string, string> = {
+  unknown: 'connectionNeeded',
+  'failed-precondition': 'invalidInput',
+};
+
+async function runTransfer<T>(sendRequest: () => Promise<T>): Promise<T> {
+  assertOnline('runTransfer');
+  try {
+    return await waitForResponse(sendRequest(), TRANSFER_TIMEOUT_MS);
+  } catch (error) {
+    const code = error instanceof FirebaseError && APP_ERROR_CODES[error.code];
+    throw code ? new AppError(code, String(error)) : error;
+  }
+}
+
 function parseSnapshots(
   collection: RecordCollection,
   snapshots: DocumentSnapshot[],
 ): RecordVersion[] {
   return snapshots.flatMap(snapshot => {
-    // Firestore overlays an unacknowledged upload on the server's document.
-    if (snapshot.metadata.hasPendingWrites) {
-      throw new AppError(
-        'connectionNeeded',
-        `${snapshot.ref.path} has an unacknowledged write`,
-      );
-    }
     try {
       return [parseRecordVersion(collection, snapshot.data())];
     } catch (error) {
@@ -83,9 +94,8 @@ export function createFirestoreRecordServer(
 
   return {
     async downloadPage(collection, cursor) {
-      const {docs} = await waitForResponse(
-        getDocsFromServer(buildPageQuery(collection, cursor)),
-        TRANSFER_TIMEOUT_MS,
+      const {docs} = await runTransfer(() =>
+        getDocs(buildPageQuery(collection, cursor)),
       );
       const lastSnapshot = docs.at(-1);
       return {
@@ -101,8 +111,8 @@ export function createFirestoreRecordServer(
     },
 
     async downloadRecord(collection, id) {
-      const snapshot = await waitForResponse(
-        getDocFromServer(doc(firestore, collection, id)),
+      const snapshot = await runTransfer(() =>
+        getDoc(doc(firestore, collection, id)),
       );
       return snapshot.exists()
         ? parseSnapshots(collection, [snapshot])[0]
@@ -122,7 +132,7 @@ export function createFirestoreRecordServer(
       batch.set(doc(firestore, 'lastUploads', memberId), {
         syncedAt: serverTimestamp(),
       });
-      await waitForResponse(batch.commit(), TRANSFER_TIMEOUT_MS);
+      await runTransfer(() => batch.commit());
     },
   };
 }
