@@ -6,11 +6,13 @@ import {
   buildTokenEndpoint,
   EMULATOR_APP_CONFIG,
 } from './backend/emulatorSettings';
+import {forceLongPolling} from './backend/longPolling';
 
 // The emulators run on the computer that serves this bundle.
 const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL)
   .hostname;
 
+forceLongPolling();
 const dependencies = createNativeDependencies({
   ...EMULATOR_APP_CONFIG,
   tokenEndpoint: buildTokenEndpoint(metroHost),

@@ -8,12 +8,14 @@ import {createFirebaseClient} from '../src/services/firebaseClient';
 import {startNotificationDelivery} from '../src/services/notifications/notificationDelivery';
 import {connectEmulators} from './backend/connectEmulators';
 import {EMULATOR_APP_CONFIG} from './backend/emulatorSettings';
+import {forceLongPolling} from './backend/longPolling';
 import {createFakeGateways} from './fakes/fakeGateways';
 import {createFontScaleSetter} from './preview/fontScale';
 
 const MAX_PHONE_WIDTH = 500;
 
 function startApp(): void {
+  forceLongPolling();
   const firebase = createFirebaseClient(
     EMULATOR_APP_CONFIG.firebaseOptions,
     browserLocalPersistence,
