@@ -23,6 +23,10 @@ const FIREBASE_IMPORTS = {
   regex: '^firebase',
   message: 'Firebase calls belong in src/services/.',
 };
+const INDEX_IMPORTS = {
+  regex: '^(date-fns|es-toolkit(/[a-z]+)?)$',
+  message: 'Metro bundles all of an index. Import the file of each function.',
+};
 const REACT_IMPORTS = {
   regex: '^react',
   message: 'Domain and model code must not depend on React.',
@@ -33,7 +37,7 @@ function buildLayerConfig(layer, layerIndex) {
     regex: `^(\\.\\./)+${upperLayer}/`,
     message: `src/${layer}/ must not import src/${upperLayer}/.`,
   }));
-  patterns.push(DEV_IMPORTS);
+  patterns.push(DEV_IMPORTS, INDEX_IMPORTS);
   if (layer !== 'services') {
     patterns.push(FIREBASE_IMPORTS);
   }

@@ -1,4 +1,4 @@
-import {groupBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatDate, joinDetails} from '../i18n/formatting';

@@ -1,4 +1,4 @@
-import {orderBy} from 'es-toolkit/array';
+import {orderBy} from 'es-toolkit/array/orderBy';
 import {deburr} from 'es-toolkit/string/deburr';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;

@@ -1,4 +1,4 @@
-import {Mutex} from 'es-toolkit/promise';
+import {Mutex} from 'es-toolkit/promise/mutex';
 
 /** Returns a function that runs its tasks one at a time, in call order. */
 export function createSerialQueue(): <T>(task: () => Promise<T>) => Promise<T> {

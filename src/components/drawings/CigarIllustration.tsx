@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
 import {useId, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {ClipPath, Defs, Ellipse, G, Path, Rect} from 'react-native-svg';

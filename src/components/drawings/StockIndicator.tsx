@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit/array';
+import {uniq} from 'es-toolkit/array/uniq';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';

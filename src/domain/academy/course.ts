@@ -1,5 +1,5 @@
-import {sortBy} from 'es-toolkit/array';
-import {clamp} from 'es-toolkit/math';
+import {sortBy} from 'es-toolkit/array/sortBy';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {AcademyModule} from '../../models/academyModule';
 import type {Lesson} from '../../models/lesson';
 

@@ -1,5 +1,6 @@
-import {uniq} from 'es-toolkit/array';
-import {range, sumBy} from 'es-toolkit/math';
+import {uniq} from 'es-toolkit/array/uniq';
+import {range} from 'es-toolkit/math/range';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {Reading} from '../../models/reading';
 import {countLeadingMatches} from '../binarySearch';
 import {

@@ -1,4 +1,5 @@
-import {sortBy, takeRightWhile} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
+import {takeRightWhile} from 'es-toolkit/array/takeRightWhile';
 import {DESK_MESSAGE_MAX_COUNT} from '../../constants/limits';
 import type {DeskMessage, DeskThread} from '../../models/deskThread';
 

@@ -1,5 +1,5 @@
-import {partition} from 'es-toolkit/array';
-import {memoize} from 'es-toolkit/function';
+import {partition} from 'es-toolkit/array/partition';
+import {memoize} from 'es-toolkit/function/memoize';
 import type {RegisterCigar} from '../../models/registerCigar';
 import type {Tasting} from '../../models/tasting';
 import {buildCigarNameKey, getCigarFullName} from '../register/cigarNames';

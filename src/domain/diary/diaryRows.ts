@@ -1,5 +1,5 @@
 import {startOfMonth} from 'date-fns/startOfMonth';
-import {uniq} from 'es-toolkit/array';
+import {uniq} from 'es-toolkit/array/uniq';
 import type {Tasting} from '../../models/tasting';
 import {countLeadingMatches} from '../binarySearch';
 import {memoizeByIdentity} from '../memoizeByIdentity';

@@ -1,5 +1,5 @@
-import {pickBy} from 'es-toolkit/object';
-import {isEqual} from 'es-toolkit/predicate';
+import {pickBy} from 'es-toolkit/object/pickBy';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {Box} from '../../models/box';
 import type {RegisterCigar} from '../../models/registerCigar';
 import type {Tasting} from '../../models/tasting';

@@ -1,5 +1,5 @@
-import {orderBy} from 'es-toolkit/array';
-import {range} from 'es-toolkit/math';
+import {orderBy} from 'es-toolkit/array/orderBy';
+import {range} from 'es-toolkit/math/range';
 import type {Tasting} from '../../models/tasting';
 import {groupTastingsByCigar} from './cigarGroups';
 

@@ -1,5 +1,5 @@
-import {partition} from 'es-toolkit/array';
-import {sumBy} from 'es-toolkit/math';
+import {partition} from 'es-toolkit/array/partition';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {Box} from '../../models/box';
 import type {CalendarDate} from '../../models/fields';
 import {memoizeByIdentity} from '../memoizeByIdentity';

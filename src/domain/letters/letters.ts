@@ -1,4 +1,4 @@
-import {orderBy} from 'es-toolkit/array';
+import {orderBy} from 'es-toolkit/array/orderBy';
 import type {CalendarDate} from '../../models/fields';
 import type {Letter} from '../../models/letter';
 

@@ -1,4 +1,5 @@
-import {countBy, sortBy} from 'es-toolkit/array';
+import {countBy} from 'es-toolkit/array/countBy';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import Supercluster from 'supercluster';
 import type {Lounge} from '../../models/lounge';
 import {normalizeSearchText} from '../search';

@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
 import {TILE_MAX_ZOOM} from '../../constants/map';
 import type {MapCamera} from './mapCamera';
 import {calculateWorldSize, clampNumber, type Size} from './projection';

@@ -1,6 +1,7 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {parseISO} from 'date-fns/parseISO';
-import {groupBy, keyBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
+import {keyBy} from 'es-toolkit/array/keyBy';
 import type {Box} from '../../models/box';
 import {toCalendarDate} from '../../models/fields';
 import type {Gathering} from '../../models/gathering';

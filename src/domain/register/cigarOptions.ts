@@ -1,4 +1,4 @@
-import {uniqBy} from 'es-toolkit/array';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import type {RegisterCigar} from '../../models/registerCigar';
 import type {Tasting} from '../../models/tasting';
 import {normalizeSearchText, type SearchEntry} from '../search';

@@ -1,4 +1,5 @@
-import {sortBy, uniq} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
+import {uniq} from 'es-toolkit/array/uniq';
 import {strengthSchema} from '../../models/registerCigar';
 import {normalizeSearchText, rankSearchMatches} from '../search';
 import type {MarkName, MarksByCigarId} from './marks';

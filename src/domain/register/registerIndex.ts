@@ -1,4 +1,4 @@
-import {sortBy} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import type {RegisterCigar} from '../../models/registerCigar';
 import {normalizeSearchText, type SearchEntry} from '../search';
 import {findVitola} from '../vitolas';

@@ -8,8 +8,8 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {once} from 'es-toolkit/function';
-import {limitAsync} from 'es-toolkit/promise';
+import {once} from 'es-toolkit/function/once';
+import {limitAsync} from 'es-toolkit/promise/limitAsync';
 import {escape} from 'es-toolkit/string/escape';
 import {t} from 'i18next';
 import {Platform} from 'react-native';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {cloneDeep} from 'es-toolkit/object';
-import {isEqual} from 'es-toolkit/predicate';
+import {cloneDeep} from 'es-toolkit/object/cloneDeep';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useEffect, useRef, useState} from 'react';
 import type {UseFormSubscribe} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

@@ -3,7 +3,7 @@ import {
   useNavigation,
   type Route,
 } from '@react-navigation/native';
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useEffect} from 'react';
 import {useGateways} from '../app/useAppDependencies';
 

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {useEffect, useRef} from 'react';
 import type {ScheduledNotification} from '../../models/notification';
 import {logBackgroundFailure} from '../../services/connectivity';

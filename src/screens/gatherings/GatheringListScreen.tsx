@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AvatarButton} from '../../components/AvatarButton';

@@ -1,5 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
-import {chunk} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
 import type * as z from 'zod';
 import {AppError} from '../../models/appError';
 import {parseStoredValue} from './parseStoredValue';

@@ -1,4 +1,6 @@
-import {chunk, partition, uniq} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
+import {partition} from 'es-toolkit/array/partition';
+import {uniq} from 'es-toolkit/array/uniq';
 import {hasErrorCode} from '../../models/appError';
 import {
   RECORD_COLLECTIONS,

@@ -1,4 +1,4 @@
-import {xor} from 'es-toolkit/array';
+import {xor} from 'es-toolkit/array/xor';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

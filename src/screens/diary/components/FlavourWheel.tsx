@@ -1,4 +1,4 @@
-import {intersection} from 'es-toolkit/array';
+import {intersection} from 'es-toolkit/array/intersection';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';

@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

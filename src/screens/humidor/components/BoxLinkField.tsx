@@ -1,4 +1,4 @@
-import {sortBy} from 'es-toolkit/array';
+import {sortBy} from 'es-toolkit/array/sortBy';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useInventory} from '../../../hooks/humidor/useInventory';

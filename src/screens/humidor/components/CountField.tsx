@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit/math';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {maxBy} from 'es-toolkit/array';
+import {maxBy} from 'es-toolkit/array/maxBy';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';

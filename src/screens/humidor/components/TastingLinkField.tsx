@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {buildCigarNameKey} from '../../../domain/register/cigarNames';
