@@ -29,23 +29,23 @@ export function buildCourse(
   lessons: Lesson[],
   completedLessonIds: ReadonlySet<string>,
 ): Course {
-  const moduleIds = new Set(modules.map(({id}) => id));
-  const courseLessons = sortByOrder(lessons).map(lesson => ({
-    ...lesson,
-    isComplete: completedLessonIds.has(lesson.id),
-  }));
-  const sections = [
-    ...sortByOrder(modules).map(academyModule => ({
-      academyModule,
-      lessons: courseLessons.filter(
-        ({moduleId}) => moduleId === academyModule.id,
-      ),
-    })),
-    {
-      academyModule: null,
-      lessons: courseLessons.filter(({moduleId}) => !moduleIds.has(moduleId)),
-    },
-  ].filter(section => section.lessons.length > 0);
+  const sectionsByModuleId = new Map<string, CourseSection>(
+    sortByOrder(modules).map(academyModule => [
+      academyModule.id,
+      {academyModule, lessons: []},
+    ]),
+  );
+  const defaultSection: CourseSection = {academyModule: null, lessons: []};
+  for (const lesson of sortByOrder(lessons)) {
+    const section = sectionsByModuleId.get(lesson.moduleId) ?? defaultSection;
+    section.lessons.push({
+      ...lesson,
+      isComplete: completedLessonIds.has(lesson.id),
+    });
+  }
+  const sections = [...sectionsByModuleId.values(), defaultSection].filter(
+    section => section.lessons.length > 0,
+  );
   return {sections, lessons: sections.flatMap(section => section.lessons)};
 }
 

@@ -31,7 +31,10 @@ export function getWaitStartTime(thread: DeskThread): number {
 }
 
 export function sortByLongestWait(threads: DeskThread[]): DeskThread[] {
-  return sortBy(threads, [getWaitStartTime]);
+  return threads
+    .map(thread => ({thread, startTime: getWaitStartTime(thread)}))
+    .sort((first, second) => first.startTime - second.startTime)
+    .map(({thread}) => thread);
 }
 
 /** Closed threads come last. */
