@@ -28,9 +28,11 @@ export function useAttendees(counts: AttendanceCounts): {
   });
   const isOffline = !useIsOnline() || hasErrorCode(error, 'connectionNeeded');
 
+  // A gathering without replies gets a new, equal `counts` object on each tick of the clock.
+  const serializedCounts = JSON.stringify(counts);
   useEffect(() => {
     refetch();
-  }, [counts, refetch]);
+  }, [serializedCounts, refetch]);
 
   const status = getLoadStatus({
     hasData: Boolean(data),
