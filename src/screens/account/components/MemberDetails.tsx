@@ -6,6 +6,11 @@ import {ListRow, RowGroup} from '../../../components/ListRow';
 import {useMember} from '../../../hooks/session/useSession';
 import {formatDate} from '../../../i18n/formatting';
 
+/** Inserts zero-width spaces, so that a long address wraps at "@" or "." and not inside a word. */
+function allowEmailLineBreaks(email: string): string {
+  return email.replace(/[@.]/g, '\u200b$&');
+}
+
 export function MemberDetails(): ReactNode {
   const {t} = useTranslation('account', {keyPrefix: 'details'});
   const {navigate} = useNavigation();
@@ -13,7 +18,10 @@ export function MemberDetails(): ReactNode {
   return (
     <RowGroup>
       <DetailRow label={t('name')} value={displayName} />
-      <DetailRow label={t('email')} value={email || t('noEmail')} />
+      <DetailRow
+        label={t('email')}
+        value={allowEmailLineBreaks(email) || t('noEmail')}
+      />
       <DetailRow
         label={t('joined')}
         value={formatDate(memberSince, 'longDate')}
