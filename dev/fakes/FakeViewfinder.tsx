@@ -37,7 +37,7 @@ export function FakeViewfinder({
       className={`absolute inset-0 items-center justify-center pb-32 ${isTorchOn ? 'bg-border' : 'bg-surface-muted'}`}>
       <Button
         variant="text"
-        label="Simulate a scan"
+        label="Simulate"
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

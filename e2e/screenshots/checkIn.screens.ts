@@ -103,7 +103,7 @@ test('scan results', async ({page}) => {
     buildSeedPassCode('rumAndRobustos', 'guest1'),
     'door-scan-other-gathering',
   );
-  await pressButton(page, 'Simulate a scan');
+  await pressButton(page, 'Simulate');
   await pressSheetButton(page, 'A code that is not a pass');
   await page.getByRole('dialog').waitFor({state: 'hidden'});
   await captureScreen(page, 'door-scan-invalid');
