@@ -1,8 +1,10 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import {NavigationContainerRefContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
@@ -14,6 +16,7 @@ import {useBackPress} from '../../hooks/app/useBackPress';
 import {useTheme} from '../../hooks/app/useTheme';
 import {AppText} from '../AppText';
 import {ThemeScope} from '../ThemeScope';
+import {SheetBackground} from './SheetBackground';
 import {SheetHostContext} from './SheetHost';
 import {useSheetStyles} from './useSheetStyles';
 
@@ -44,6 +47,15 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
       opacity={0.6}
       accessibilityLabel={t('actions.close')}
     />
+  );
+}
+
+/** A screen reader cannot drag the handle, so it is hidden from one. */
+function SheetHandle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
@@ -113,6 +125,8 @@ export function Sheet({
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       handleStyle={HANDLE_STYLE}
       {...sheetStyles}>
       <BottomSheetScrollView>

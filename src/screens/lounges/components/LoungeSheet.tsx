@@ -7,6 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {CaptionButton} from '../../../components/CaptionButton';
 import {Divider} from '../../../components/Divider';
 import {IconButton} from '../../../components/IconButton';
+import {SheetBackground} from '../../../components/overlays/SheetBackground';
 import {useSheetStyles} from '../../../components/overlays/useSheetStyles';
 import {PAGE_MARGIN} from '../../../constants/theme';
 import {useBackPress} from '../../../hooks/app/useBackPress';
@@ -70,6 +71,7 @@ export function LoungeSheet({
       enableDynamicSizing={false}
       animateOnMount={false}
       onChange={snapIndex => setIsExpanded(snapIndex > 0)}
+      backgroundComponent={SheetBackground}
       backgroundStyle={backgroundStyle}
       handleComponent={SheetHandle}>
       <View className="min-h-touch flex-row items-center gap-1 py-1 pl-5 pr-2.5">
