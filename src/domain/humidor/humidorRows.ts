@@ -30,6 +30,17 @@ const getNormalizedNames = memoizeByIdentity((box: Box) => ({
   cigarName: normalizeSearchText(box.cigarName),
 }));
 
+const getSearchFields = memoizeByIdentity((box: Box) => {
+  const {line, cigarName} = getNormalizedNames(box);
+  const location = normalizeSearchText(box.location);
+  const code = normalizeSearchText([box.boxCode, box.decoded.year].join(' '));
+  return {
+    location,
+    names: `${line} ${cigarName} ${location}`,
+    codeWords: code.split(' '),
+  };
+});
+
 function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
@@ -80,12 +91,8 @@ export function searchInventory(
   }
   const queryWords = normalizedQuery.split(' ');
   const matches = inventory.filter(({box}) => {
-    const {line, cigarName} = getNormalizedNames(box);
-    const names = `${line} ${cigarName} ${normalizeSearchText(box.location)}`;
+    const {names, codeWords} = getSearchFields(box);
     // The code matches by whole words, or the 2 of "No. 2" would match every year.
-    const codeWords = normalizeSearchText(
-      [box.boxCode, box.decoded.year].join(' '),
-    ).split(' ');
     return queryWords.every(
       word => names.includes(word) || codeWords.includes(word),
     );
@@ -93,7 +100,7 @@ export function searchInventory(
   const locationMatches = matches.filter(
     ({box}) =>
       queryWords.length > 1 &&
-      normalizeSearchText(box.location) === normalizedQuery,
+      getSearchFields(box).location === normalizedQuery,
   );
   return locationMatches.length > 0 ? locationMatches : matches;
 }
