@@ -41,6 +41,7 @@ const SELF_UPDATING_COMPONENTS = [
   'BottomTabView',
   'ForwardRef(FlashList)',
   'ViewHolderCollection',
+  'VirtualizedList',
 ];
 const logError = console.error;
 console.error = (message, ...values) => {
